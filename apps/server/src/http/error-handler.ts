@@ -1,0 +1,63 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ZodError } from 'zod';
+
+import { AudioRejectedError } from '../ai/speech/speech-engine';
+import { isDatabaseUnavailableError } from '../database/errors';
+import { ApiError } from './api-error';
+
+const UNAVAILABLE_RETRY_AFTER_SEC = 5;
+
+export function createNotFoundError(): ApiError {
+  return new ApiError('not_found', 'This item does not exist on the server.');
+}
+
+function createValidationError(fieldPath: string, message = 'Invalid input'): ApiError {
+  return new ApiError('invalid_request', fieldPath ? `${fieldPath}: ${message}` : message);
+}
+
+function convertToApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error instanceof AudioRejectedError) {
+    return new ApiError(error.code, error.message);
+  }
+  if (error instanceof ZodError) {
+    const [issue] = error.issues;
+    return createValidationError(issue?.path.join('/') ?? '', issue?.message);
+  }
+  if (error.validationContext === 'params') {
+    return createNotFoundError();
+  }
+  if (error.validation) {
+    const [issue] = error.validation;
+    return createValidationError(issue?.instancePath.slice(1) ?? '', issue?.message);
+  }
+  if (error.statusCode === 413) {
+    return new ApiError('payload_too_large', 'This request is too large for the server.');
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new ApiError('invalid_request', error.message);
+  }
+  if (isDatabaseUnavailableError(error) || error.code === 'ENOSPC') {
+    return new ApiError('service_unavailable', 'The server is unavailable. Try again shortly.', {
+      retryAfterSec: UNAVAILABLE_RETRY_AFTER_SEC,
+    });
+  }
+  return new ApiError('internal_error', 'Something went wrong on the server. Try again.');
+}
+
+/** Replies with `{error: {code, message}}`. The details of a 5xx error go only to the log. */
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { statusCode, code, message, retryAfterSec } = convertToApiError(error);
+  if (statusCode >= 500) {
+    request.log.error({ err: error }, 'Request failed');
+  }
+  if (statusCode === 401) {
+    reply.header('www-authenticate', 'Bearer');
+  }
+  if (retryAfterSec !== undefined) {
+    reply.header('retry-after', retryAfterSec);
+  }
+  reply.code(statusCode).send({ error: { code, message } });
+}
