@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { open, unlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { concatenateSamples, convertMsToSampleCount, decodePcm, PCM_BYTES_PER_SAMPLE } from './pcm';
+import { getDurationMs, type TimeRange } from './time-range';
+
+/** Decoded audio on disk, which gives random access to a long recording in constant memory. */
+export interface PcmFile {
+  appendBytes(bytes: Buffer): Promise<void>;
+  /** Returns the samples of `ranges`, concatenated. Time past the end of the file reads as silence. */
+  readRanges(ranges: TimeRange[]): Promise<Float32Array>;
+  close(): Promise<void>;
+}
+
+function convertMsToByteCount(durationMs: number): number {
+  return convertMsToSampleCount(durationMs) * PCM_BYTES_PER_SAMPLE;
+}
+
+/** The file is unlinked while still empty, so no audio stays on disk if the process is killed. */
+export async function createTemporaryPcmFile(): Promise<PcmFile> {
+  const path = join(tmpdir(), `earmark-${randomUUID()}.pcm`);
+  const fileHandle = await open(path, 'ax+', 0o600);
+  await unlink(path);
+
+  async function readRange(range: TimeRange): Promise<Float32Array> {
+    const bytes = Buffer.alloc(convertMsToByteCount(getDurationMs(range)));
+    await fileHandle.read(bytes, 0, bytes.length, convertMsToByteCount(range.startMs));
+    return decodePcm(bytes);
+  }
+
+  return {
+    appendBytes: (bytes) => fileHandle.appendFile(bytes),
+    readRanges: async (ranges) => concatenateSamples(await Promise.all(ranges.map(readRange))),
+    close: () => fileHandle.close(),
+  };
+}

@@ -1,0 +1,81 @@
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+
+import {
+  getSpeakerModelPath,
+  getVoiceActivityModelPath,
+  listRecognitionModels,
+} from '../models/model-paths';
+import { createRecognizer, type Recognizer } from './recognizer';
+import { createVoiceDetector, type VoiceDetector } from './voice-detector';
+import type { Word } from './word';
+
+/** Samples are read only once a core is free, so queued work holds no audio in memory. */
+type ReadSamples = () => Promise<Float32Array>;
+
+/** The models as one engine call uses them. */
+export interface ModelSession {
+  createVoiceDetector(): VoiceDetector;
+  recognizeWords(language: string, readSamples: ReadSamples): Promise<Word[]>;
+  computeEmbedding(readSamples: ReadSamples): Promise<Float32Array>;
+}
+
+export interface SpeechModels {
+  /** Once `signal` aborts, the session's queued work rejects without running. */
+  createSession(signal: AbortSignal): ModelSession;
+}
+
+export async function loadSpeechModels(
+  modelDirectory: string,
+  coreCount: number,
+): Promise<SpeechModels> {
+  // The embedding call blocks, so it needs threads. Each holds a copy of the model, and embedding
+  // is under a third of the work.
+  const embeddingThreadCount = Math.ceil(coreCount / 3);
+  const embeddingPool = new Piscina<Float32Array, Float32Array>({
+    filename: new URL('../speakers/embedding-worker.ts', import.meta.url).href,
+    workerData: getSpeakerModelPath(modelDirectory),
+    minThreads: embeddingThreadCount,
+    maxThreads: embeddingThreadCount,
+  });
+  const recognizers = new Map<string, Recognizer>();
+  for (const model of listRecognitionModels(modelDirectory)) {
+    const recognizer = await createRecognizer(model);
+    for (const language of model.languages) {
+      recognizers.set(language, recognizer);
+    }
+  }
+  const limitToCores = pLimit(coreCount);
+
+  return {
+    createSession(signal) {
+      // A session puts at most `coreCount` tasks in the shared first-in, first-out queue, so
+      // sessions take turns however much work each has left.
+      const limitSession = pLimit(coreCount);
+      function scheduleTask<Result>(
+        readSamples: ReadSamples,
+        runModel: (samples: Float32Array) => Promise<Result>,
+      ): Promise<Result> {
+        return limitSession(() =>
+          limitToCores(async () => {
+            signal.throwIfAborted();
+            return runModel(await readSamples());
+          }),
+        );
+      }
+
+      return {
+        createVoiceDetector: () => createVoiceDetector(getVoiceActivityModelPath(modelDirectory)),
+        async recognizeWords(language, readSamples) {
+          const recognizer = recognizers.get(language);
+          if (!recognizer) {
+            throw new RangeError(`No recognition model is installed for language "${language}"`);
+          }
+          return scheduleTask(readSamples, (samples) => recognizer.recognizeWords(samples));
+        },
+        computeEmbedding: (readSamples) =>
+          scheduleTask(readSamples, (samples) => embeddingPool.run(samples)),
+      };
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { accessSync } from 'node:fs';
+
+import sherpaOnnx from 'sherpa-onnx-node';
+
+import { concatenateSamples, convertMsToSampleCount, SAMPLE_RATE_HZ } from '../audio/pcm';
+
+export const VOICE_FRAME_MS = 32;
+const FRAME_SAMPLE_COUNT = convertMsToSampleCount(VOICE_FRAME_MS);
+/** Silero's default of 0.5 misses quiet and distant speech. */
+const SPEECH_PROBABILITY_THRESHOLD = 0.3;
+/** Turns off the library's own smoothing; it treats 0 as "use the default". */
+const MIN_STATE_DURATION_SEC = 0.001;
+const MAX_SPEECH_DURATION_SEC = 30;
+
+export interface VoiceDetector {
+  /**
+   * Consumes the next `samples` of a stream, in blocks of any size, and returns whether each
+   * `VOICE_FRAME_MS` frame that they complete holds speech. Results are not smoothed, and speech
+   * is reported two to three frames after it starts.
+   */
+  detectSpeechFrames(samples: Float32Array): boolean[];
+}
+
+/** Creates a detector for one audio stream. */
+export function createVoiceDetector(modelPath: string): VoiceDetector {
+  // Given a missing file, the library finds no speech instead of throwing.
+  accessSync(modelPath);
+  const vad = new sherpaOnnx.Vad(
+    {
+      sileroVad: {
+        model: modelPath,
+        threshold: SPEECH_PROBABILITY_THRESHOLD,
+        minSilenceDuration: MIN_STATE_DURATION_SEC,
+        minSpeechDuration: MIN_STATE_DURATION_SEC,
+        maxSpeechDuration: MAX_SPEECH_DURATION_SEC,
+        windowSize: FRAME_SAMPLE_COUNT,
+      },
+      sampleRate: SAMPLE_RATE_HZ,
+      numThreads: 1,
+    },
+    2 * MAX_SPEECH_DURATION_SEC,
+  );
+  let pendingSamples: Float32Array = new Float32Array(0);
+
+  return {
+    detectSpeechFrames(samples) {
+      pendingSamples = concatenateSamples([pendingSamples, samples]);
+      const speechFlags: boolean[] = [];
+      while (pendingSamples.length >= FRAME_SAMPLE_COUNT) {
+        vad.acceptWaveform(pendingSamples.subarray(0, FRAME_SAMPLE_COUNT));
+        speechFlags.push(vad.isDetected());
+        pendingSamples = pendingSamples.subarray(FRAME_SAMPLE_COUNT);
+      }
+      // Frees the copies of finished speech segments that the library queues.
+      vad.clear();
+      return speechFlags;
+    },
+  };
+}

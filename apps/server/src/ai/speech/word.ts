@@ -1,0 +1,54 @@
+import { getEnclosingRange, type TimeRange } from '../audio/time-range';
+
+/** A recognised word. `text` includes its trailing punctuation. */
+export interface Word extends TimeRange {
+  text: string;
+}
+
+const TRAILING_PUNCTUATION_PATTERN = /[.,?!]*$/;
+
+export function getTrailingPunctuation(text: string): string {
+  return TRAILING_PUNCTUATION_PATTERN.exec(text)?.[0] ?? '';
+}
+
+export function removeTrailingPunctuation(text: string): string {
+  return text.replace(TRAILING_PUNCTUATION_PATTERN, '');
+}
+
+export function isSentenceEnd(word: Word): boolean {
+  return /[.?!]$/.test(word.text);
+}
+
+export function joinWords(words: Word[]): string {
+  return words.map((word) => word.text).join(' ');
+}
+
+/** Returns up to `maxWordCount` words from `startIndex`, ending at the first punctuation mark. */
+export function getPhraseWords(words: Word[], startIndex: number, maxWordCount: number): Word[] {
+  const candidates = words.slice(startIndex, startIndex + maxWordCount);
+  const endIndex = candidates.findIndex((word) => getTrailingPunctuation(word.text) !== '');
+  return endIndex === -1 ? candidates : candidates.slice(0, endIndex + 1);
+}
+
+export interface WordReplacement {
+  text: string;
+  /** The number of consecutive words that `text` replaces. */
+  wordCount: number;
+}
+
+/** Replaces spans from left to right. A replacement keeps its span's times and final punctuation. */
+export function replaceWordSpans(
+  words: Word[],
+  findReplacement: (startIndex: number) => WordReplacement | undefined,
+): Word[] {
+  const outputWords: Word[] = [];
+  for (let index = 0; index < words.length;) {
+    const replacement = findReplacement(index);
+    const span = words.slice(index, index + (replacement?.wordCount ?? 1));
+    const spanText = joinWords(span);
+    const text = replacement ? replacement.text + getTrailingPunctuation(spanText) : spanText;
+    outputWords.push({ ...getEnclosingRange(span), text });
+    index += span.length;
+  }
+  return outputWords;
+}
