@@ -1,0 +1,47 @@
+const BABEL_FILE_PATTERN = '\\.[jt]sx?$';
+/** Packages that are published as ES modules or untranspiled source. */
+const TRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify',
+  'standard-navigation',
+  'd3-',
+  'music-metadata',
+  'strtok3',
+  'token-types',
+  '@borewit',
+  '@tokenizer',
+  'win-guid',
+  'media-typer',
+];
+
+function createProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    rootDir: __dirname,
+    roots: ['<rootDir>/src', '<rootDir>/../../dev/mobile'],
+    testMatch: ['**/*.test.ts?(x)'],
+    testEnvironment: '<rootDir>/src/test/jest-environment.js',
+    setupFilesAfterEnv: ['<rootDir>/src/test/jest-setup.ts'],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
+    transform: {
+      ...preset.transform,
+      [BABEL_FILE_PATTERN]: [
+        'babel-jest',
+        {
+          ...preset.transform[BABEL_FILE_PATTERN][1],
+          presets: ['babel-preset-expo'],
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

@@ -1,0 +1,2 @@
+/** An expected failure whose `message` is written for the user and is shown unchanged. */
+export class UserFacingError extends Error {}

@@ -1,0 +1,8 @@
+import type { Services } from '@/platform/services';
+import { createNativeServices } from '@/shell/native-services';
+
+import { DEVELOPMENT_API_URL } from './development-api-url';
+
+export function createPhoneServices(): Services {
+  return createNativeServices(DEVELOPMENT_API_URL);
+}
