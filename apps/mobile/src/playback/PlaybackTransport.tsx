@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN } from '@/theme/layout';
+
+import type { PlayableRecording } from './player';
+import { SkipSilenceButton } from './SkipSilenceButton';
+import { TransportRow } from './TransportRow';
+
+export function PlaybackTransport({ recording }: { recording: PlayableRecording }) {
+  return (
+    <View style={styles.transport}>
+      <TransportRow
+        recording={recording}
+        trailing={recording.isPlayable && <SkipSilenceButton recordingId={recording.id} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  transport: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
+});
