@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { getErrorMessage } from '@/api/error-messages';
+
 /** Runs a dialog's action, then calls `onClose`. A rejection keeps the dialog open with its message. */
 export function useDialogSubmission(onClose: () => void) {
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -11,7 +13,7 @@ export function useDialogSubmission(onClose: () => void) {
       await action();
       onClose();
     } catch (error) {
-      setErrorMessage(error instanceof Error ? error.message : String(error));
+      setErrorMessage(getErrorMessage(error));
     } finally {
       setIsSubmitting(false);
     }

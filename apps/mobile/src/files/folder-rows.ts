@@ -1,0 +1,80 @@
+import { MAX_FOLDER_NAME_LENGTH } from '@earmark/contract/limits';
+import { createNameSchema } from '@earmark/contract/text-fields';
+import { and, count, eq } from 'drizzle-orm';
+
+import { UserFacingError } from '@/platform/user-facing-error';
+import type { Database } from '@/storage/database';
+import { IS_LISTED_RECORDING } from '@/storage/recording-rows';
+import { type Folder, folders, recordings } from '@/storage/schema/recordings';
+
+export const ALL_RECORDINGS_NAME = 'All';
+export const RECYCLE_BIN_NAME = 'Recycle bin';
+
+export const folderNameSchema = createNameSchema('Enter a folder name.', MAX_FOLDER_NAME_LENGTH);
+
+export interface FolderSummary {
+  id: string;
+  name: string;
+  recordingCount: number;
+}
+
+function getNameKey(name: string): string {
+  return name.toLowerCase();
+}
+
+/** Returns the name columns for `rawName`. Throws when a folder other than `folderId` has that name. */
+async function buildNameColumns(database: Database, rawName: string, folderId?: string) {
+  const name = folderNameSchema.parse(rawName);
+  const nameKey = getNameKey(name);
+  const folder = await database.select().from(folders).where(eq(folders.nameKey, nameKey)).get();
+  const isBuiltInName = [ALL_RECORDINGS_NAME, RECYCLE_BIN_NAME].map(getNameKey).includes(nameKey);
+  if (isBuiltInName || (folder && folder.id !== folderId)) {
+    throw new UserFacingError('A folder with that name already exists.');
+  }
+  return { name, nameKey };
+}
+
+export function createFolder(database: Database, name: string): Promise<Folder> {
+  return database.transaction(async (transaction) => {
+    const nameColumns = await buildNameColumns(transaction, name);
+    return transaction
+      .insert(folders)
+      .values({ ...nameColumns, createdAt: new Date() })
+      .returning()
+      .get();
+  });
+}
+
+export function renameFolder(database: Database, folderId: string, name: string): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const nameColumns = await buildNameColumns(transaction, name, folderId);
+    await transaction.update(folders).set(nameColumns).where(eq(folders.id, folderId));
+  });
+}
+
+/** The foreign key moves the folder's recordings to All, including those in the recycle bin. */
+export async function deleteFolder(database: Database, folderId: string): Promise<void> {
+  await database.delete(folders).where(eq(folders.id, folderId));
+}
+
+export async function getFolder(
+  database: Database,
+  folderId: string | null,
+): Promise<Folder | undefined> {
+  if (folderId === null) {
+    return undefined;
+  }
+  return database.select().from(folders).where(eq(folders.id, folderId)).get();
+}
+
+/** Returns the folders in the alphabetical order of the user's locale. */
+export async function listFolders(database: Database): Promise<FolderSummary[]> {
+  const summaries = await database
+    .select({ id: folders.id, name: folders.name, recordingCount: count(recordings.id) })
+    .from(folders)
+    .leftJoin(recordings, and(eq(recordings.folderId, folders.id), IS_LISTED_RECORDING))
+    .groupBy(folders.id);
+  return summaries.sort((left, right) =>
+    left.name.localeCompare(right.name, undefined, { numeric: true }),
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  CouldNotDetermineFileTypeError,
+  FieldDecodingError,
+  type IFormat,
+  parseFromTokenizer,
+  UnexpectedFileContentError,
+  UnsupportedFileTypeError,
+} from 'music-metadata';
+import { EndOfStreamError } from 'strtok3';
+
+import { type FileReader, type FileStore, runWithOpenFile } from '@/platform/file-store';
+
+import { createFileTokenizer } from './file-tokenizer';
+
+export interface AudioFileInfo {
+  /** Without a dot. Store the file under it, because iOS selects its parser by extension. */
+  extension: string;
+  codec: string;
+  /** 0 when the file does not reveal its duration. */
+  durationSec: number;
+}
+
+const INVALID_CONTENT_ERRORS = [
+  CouldNotDetermineFileTypeError,
+  EndOfStreamError,
+  FieldDecodingError,
+  UnexpectedFileContentError,
+  UnsupportedFileTypeError,
+];
+
+const EXTENSIONS_BY_CONTAINER_PREFIX = {
+  ADTS: 'aac',
+  AIFF: 'aiff',
+  AMR: 'amr',
+  ASF: 'wma',
+  AVI: 'avi',
+  CAF: 'caf',
+  DSDIFF: 'dff',
+  DSF: 'dsf',
+  EBML: 'webm',
+  FLAC: 'flac',
+  "Monkey's Audio": 'ape',
+  MPEG: 'mp3',
+  Musepack: 'mpc',
+  Ogg: 'ogg',
+  WAVE: 'wav',
+  WavPack: 'wv',
+  '3g': '3gp',
+  qt: 'mov',
+};
+
+function getExtension(container: string): string {
+  const entry = Object.entries(EXTENSIONS_BY_CONTAINER_PREFIX).find(([prefix]) =>
+    container.startsWith(prefix),
+  );
+  // music-metadata names an MP4 container by its brands, of which there are hundreds.
+  return entry?.[1] ?? 'm4a';
+}
+
+async function readFormat(reader: FileReader): Promise<IFormat | null> {
+  try {
+    const { format } = await parseFromTokenizer(createFileTokenizer(reader), {
+      duration: true,
+      estimateCbrDuration: true,
+      skipCovers: true,
+      skipPostHeaders: true,
+    });
+    return format;
+  } catch (error) {
+    if (INVALID_CONTENT_ERRORS.some((errorClass) => error instanceof errorClass)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** Identifies the file at `path` from its bytes. Returns null when it contains no audio. */
+export async function probeAudioFile(
+  fileStore: FileStore,
+  path: string,
+): Promise<AudioFileInfo | null> {
+  const format = await runWithOpenFile(fileStore.openReader(path), readFormat);
+  if (!format?.hasAudio || format.container === undefined || format.codec === undefined) {
+    return null;
+  }
+  return {
+    extension: getExtension(format.container),
+    codec: format.codec,
+    durationSec: format.duration ?? 0,
+  };
+}
