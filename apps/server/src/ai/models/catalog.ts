@@ -99,19 +99,3 @@ export const MODEL_PACKAGES: ModelPackage[] = [
   ...RECOGNITION_PACKAGES,
   ...TRANSLATION_PACKAGES,
 ];
-
-/** Returns the required packages and the optional ones that serve any of `languages`. */
-export function selectModelPackages(languages: string[]): ModelPackage[] {
-  const knownLanguages = new Set(MODEL_PACKAGES.flatMap((modelPackage) => modelPackage.languages));
-  const unknownLanguage = languages.find((language) => !knownLanguages.has(language));
-  if (unknownLanguage !== undefined) {
-    throw new RangeError(
-      `No model exists for language "${unknownLanguage}"; expected one of: ${[...knownLanguages].toSorted().join(', ')}`,
-    );
-  }
-  return MODEL_PACKAGES.filter(
-    (modelPackage) =>
-      modelPackage.isRequired ||
-      modelPackage.languages.some((language) => languages.includes(language)),
-  );
-}
