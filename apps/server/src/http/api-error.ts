@@ -44,3 +44,11 @@ export class ApiError extends Error {
     this.retryAfterSec = options.retryAfterSec;
   }
 }
+
+export function createNotFoundError(): ApiError {
+  return new ApiError('not_found', 'This item does not exist on the server.');
+}
+
+export function createInternalError(): ApiError {
+  return new ApiError('internal_error', 'Something went wrong on the server. Try again.');
+}

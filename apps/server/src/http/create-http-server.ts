@@ -8,8 +8,8 @@ import fastify, {
 } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
-import { ApiError } from './api-error';
-import { createNotFoundError, handleError } from './error-handler';
+import { ApiError, createNotFoundError } from './api-error';
+import { handleError } from './error-handler';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -57,6 +57,9 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
   });
   server.decorateRequest('userId', '');
   server.addHook('onRequest', ignoreContentTypeWithoutBody);
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
 
   await server.register(helmet);
   await server.register(rateLimit, {

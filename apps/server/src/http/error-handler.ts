@@ -3,13 +3,9 @@ import { ZodError } from 'zod';
 
 import { AudioRejectedError } from '../ai/speech/speech-engine';
 import { isDatabaseUnavailableError } from '../database/errors';
-import { ApiError } from './api-error';
+import { ApiError, createInternalError, createNotFoundError } from './api-error';
 
 const UNAVAILABLE_RETRY_AFTER_SEC = 5;
-
-export function createNotFoundError(): ApiError {
-  return new ApiError('not_found', 'This item does not exist on the server.');
-}
 
 function createValidationError(fieldPath: string, message = 'Invalid input'): ApiError {
   return new ApiError('invalid_request', fieldPath ? `${fieldPath}: ${message}` : message);
@@ -44,7 +40,7 @@ function convertToApiError(error: FastifyError): ApiError {
       retryAfterSec: UNAVAILABLE_RETRY_AFTER_SEC,
     });
   }
-  return new ApiError('internal_error', 'Something went wrong on the server. Try again.');
+  return createInternalError();
 }
 
 /** Replies with `{error: {code, message}}`. The details of a 5xx error go only to the log. */

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+
+import { MAX_UPLOAD_SIZE_BYTES } from '@earmark/contract/limits';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { createNotFoundError } from '../http/api-error';
+import { idParamsSchema, NO_CONTENT_RESPONSE } from '../http/schemas';
+import { createTusHandler, UPLOADS_PATH } from './tus-handler';
+import {
+  assertUploadSize,
+  deleteUploadIfUnused,
+  registerUpload,
+  touchUpload,
+  type UploadStore,
+} from './uploads';
+
+const TUS_VERSION = '1.0.0';
+const tags = ['Uploads'];
+
+const creationHeadersSchema = z.looseObject({
+  'tus-resumable': z.literal(TUS_VERSION),
+  'upload-length': z.string('must be the size of the file in bytes').regex(/^\d+$/),
+});
+
+/** The core, creation and termination parts of the tus resumable upload protocol. */
+export const uploadRoutes: FastifyPluginAsyncZod<UploadStore> = async (server, store) => {
+  const handleTusRequest = createTusHandler(store.uploadDirectory);
+  // The tus server reads the request stream itself.
+  server.addContentTypeParser('application/offset+octet-stream', (_request, _body, done) => {
+    done(null);
+  });
+
+  server.post(
+    UPLOADS_PATH,
+    {
+      schema: {
+        tags,
+        summary: 'Create a resumable upload',
+        headers: creationHeadersSchema,
+        response: { 201: z.undefined().describe('Location is /uploads/{id}') },
+      },
+    },
+    async (request, reply) => {
+      const sizeBytes = Number(request.headers['upload-length']);
+      assertUploadSize(sizeBytes, MAX_UPLOAD_SIZE_BYTES);
+      const upload = { id: randomUUID(), userId: request.userId, sizeBytes };
+      await registerUpload(store.database, upload);
+      await handleTusRequest(request, reply, upload);
+      if (reply.raw.statusCode !== 201) {
+        await deleteUploadIfUnused(store, upload);
+      }
+    },
+  );
+
+  server.route({
+    method: ['HEAD', 'PATCH'],
+    url: `${UPLOADS_PATH}/:id`,
+    schema: {
+      tags,
+      summary: 'Read the offset of an upload (HEAD) or append bytes at it (PATCH)',
+      params: idParamsSchema,
+    },
+    handler: async (request, reply) => {
+      const key = { id: request.params.id, userId: request.userId };
+      await handleTusRequest(request, reply, await touchUpload(store.database, key));
+    },
+  });
+
+  server.delete(
+    `${UPLOADS_PATH}/:id`,
+    {
+      schema: {
+        tags,
+        summary: 'Erase an upload that no job uses',
+        params: idParamsSchema,
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
+    async (request, reply) => {
+      if (!(await deleteUploadIfUnused(store, { id: request.params.id, userId: request.userId }))) {
+        throw createNotFoundError();
+      }
+      return reply.code(204).header('tus-resumable', TUS_VERSION).send();
+    },
+  );
+};
