@@ -1,3 +1,59 @@
+CREATE TABLE `answer_references` (
+	`answer_id` text NOT NULL,
+	`number` integer NOT NULL,
+	`recording_id` text NOT NULL,
+	`segment_id` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	`speaker_label` text NOT NULL,
+	`quote` text NOT NULL,
+	PRIMARY KEY(`answer_id`, `number`),
+	FOREIGN KEY (`answer_id`) REFERENCES `answers`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `answer_references_by_recording` ON `answer_references` (`recording_id`);--> statement-breakpoint
+CREATE TABLE `answers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`question` text NOT NULL,
+	`scope_recording_id` text,
+	`text` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`scope_recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `answers_by_scope` ON `answers` (`scope_recording_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `mind_map_nodes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recording_id` text NOT NULL,
+	`parent_id` text,
+	`label` text NOT NULL,
+	`order` integer NOT NULL,
+	`start_ms` integer,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `mind_map_nodes_by_recording` ON `mind_map_nodes` (`recording_id`);--> statement-breakpoint
+CREATE TABLE `mind_maps` (
+	`recording_id` text PRIMARY KEY NOT NULL,
+	`transcript_version` integer NOT NULL,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `chapters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recording_id` text NOT NULL,
+	`title` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `chapters_by_recording` ON `chapters` (`recording_id`,`start_ms`);--> statement-breakpoint
+CREATE TABLE `suggested_titles` (
+	`recording_id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `bookmarks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recording_id` text NOT NULL,
@@ -49,6 +105,38 @@ CREATE TABLE `waveforms` (
 	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `action_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recording_id` text NOT NULL,
+	`summary_id` text,
+	`text` text NOT NULL,
+	`original_text` text NOT NULL,
+	`done` integer DEFAULT false NOT NULL,
+	`assignee_name` text,
+	`due_date` text,
+	`start_ms` integer,
+	`is_changed_by_user` integer DEFAULT false NOT NULL,
+	`is_deleted` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`summary_id`) REFERENCES `summaries`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `action_items_by_recording` ON `action_items` (`recording_id`);--> statement-breakpoint
+CREATE INDEX `action_items_by_summary` ON `action_items` (`summary_id`);--> statement-breakpoint
+CREATE TABLE `summaries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recording_id` text NOT NULL,
+	`template` text NOT NULL,
+	`search_text` text NOT NULL,
+	`body` text NOT NULL,
+	`key_points` text NOT NULL,
+	`lines` text NOT NULL,
+	`generated_at` integer NOT NULL,
+	`transcript_version` integer NOT NULL,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `summaries_recordingId_unique` ON `summaries` (`recording_id`);--> statement-breakpoint
 CREATE TABLE `segments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recording_id` text NOT NULL,
