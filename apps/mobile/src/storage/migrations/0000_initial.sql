@@ -22,6 +22,31 @@ CREATE TABLE `answers` (
 );
 --> statement-breakpoint
 CREATE INDEX `answers_by_scope` ON `answers` (`scope_recording_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `capture_sources` (
+	`recording_id` text PRIMARY KEY NOT NULL,
+	`replaced_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `jobs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`subject_id` text NOT NULL,
+	`recording_id` text,
+	`payload` text,
+	`is_long_running` integer DEFAULT false NOT NULL,
+	`error_message` text,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `jobs_by_subject` ON `jobs` (`kind`,`subject_id`);--> statement-breakpoint
+CREATE TABLE `server_resources` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`job_id` text,
+	`input_version` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`job_id`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
 CREATE TABLE `mind_map_nodes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recording_id` text NOT NULL,
@@ -140,6 +165,7 @@ CREATE UNIQUE INDEX `summaries_recordingId_unique` ON `summaries` (`recording_id
 CREATE TABLE `segments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recording_id` text NOT NULL,
+	`position` integer NOT NULL,
 	`start_ms` integer NOT NULL,
 	`end_ms` integer NOT NULL,
 	`search_text` text NOT NULL,
@@ -151,4 +177,32 @@ CREATE TABLE `segments` (
 	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `segments_by_recording` ON `segments` (`recording_id`,`start_ms`);
+CREATE INDEX `segments_by_recording` ON `segments` (`recording_id`,`position`);--> statement-breakpoint
+CREATE TABLE `speaker_samples` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recording_id` text NOT NULL,
+	`speaker_label` text NOT NULL,
+	`sample_path` text NOT NULL,
+	`sample_sec` real NOT NULL,
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `speaker_samples_by_recording` ON `speaker_samples` (`recording_id`);--> statement-breakpoint
+CREATE TABLE `vocabulary_terms` (
+	`term_key` text PRIMARY KEY NOT NULL,
+	`term` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `deleted_voiceprints` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `voiceprints` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`sample_path` text,
+	`sample_sec` real NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_enrolled` integer DEFAULT false NOT NULL,
+	`refusal_message` text
+);

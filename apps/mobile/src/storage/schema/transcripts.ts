@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { defineBooleanColumn, defineIdColumn } from './columns';
 import { defineRecordingIdColumn } from './recordings';
@@ -8,6 +8,8 @@ export const segments = sqliteTable(
   {
     id: defineIdColumn(),
     recordingId: defineRecordingIdColumn(),
+    /** The 0-based index of the segment in its recording, in order of `startMs`. */
+    position: integer().notNull(),
     startMs: integer().notNull(),
     endMs: integer().notNull(),
     /** `text` and `translatedText` after `foldSearchText`. */
@@ -18,6 +20,19 @@ export const segments = sqliteTable(
     translatedText: text(),
     edited: defineBooleanColumn(false),
   },
-  (table) => [index('segments_by_recording').on(table.recordingId, table.startMs)],
+  (table) => [index('segments_by_recording').on(table.recordingId, table.position)],
 );
 export type Segment = typeof segments.$inferSelect;
+
+/** A clip of one speaker in a recording, from which a voiceprint can be made. */
+export const speakerSamples = sqliteTable(
+  'speaker_samples',
+  {
+    id: defineIdColumn(),
+    recordingId: defineRecordingIdColumn(),
+    speakerLabel: text().notNull(),
+    samplePath: text().notNull(),
+    sampleSec: real().notNull(),
+  },
+  (table) => [index('speaker_samples_by_recording').on(table.recordingId)],
+);
