@@ -27,6 +27,30 @@ CREATE TABLE `capture_sources` (
 	`replaced_at` integer
 );
 --> statement-breakpoint
+CREATE TABLE `devices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`protocol` text NOT NULL,
+	`model` text NOT NULL,
+	`firmware` text NOT NULL,
+	`ip` text NOT NULL,
+	`paired` integer DEFAULT false NOT NULL,
+	`battery_pct` integer,
+	`storage_used_mb` integer NOT NULL,
+	`storage_total_mb` integer NOT NULL,
+	`last_sync_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `synced_files` (
+	`device_id` text NOT NULL,
+	`device_file_name` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`fingerprint` integer NOT NULL,
+	`device_timestamp` text,
+	`recording_id` text PRIMARY KEY NOT NULL,
+	`synced_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `synced_files_by_identity` ON `synced_files` (`device_id`,`device_file_name`,`size_bytes`,`fingerprint`);--> statement-breakpoint
 CREATE TABLE `jobs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
