@@ -11,6 +11,7 @@ import { useIsLoaded } from '@/playback/use-player';
 import type { Recording } from '@/storage/schema/recordings';
 import { SCREEN_MARGIN } from '@/theme/layout';
 import { FADE_IN } from '@/theme/motion';
+import { TranscriptStatusBadge } from '@/transcript/TranscriptStatusBadge';
 
 import { ListRow } from './ListRow';
 import { RecordingDescription } from './RecordingDescription';
@@ -54,6 +55,7 @@ export function RecordingRow({ recording, onShowActions }: RecordingRowProps) {
       }
     >
       <RecordingDescription recording={recording}>
+        <TranscriptStatusBadge recording={recording} />
         {!recording.isPlayable && <Badge title="Can't play on this phone" />}
       </RecordingDescription>
     </ListRow>

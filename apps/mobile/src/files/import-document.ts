@@ -1,17 +1,11 @@
-import { formatSize } from '@/formatting/format-quantity';
 import type { PickedDocument } from '@/platform/document-picker';
-import { UserFacingError } from '@/platform/user-facing-error';
-import { createId } from '@/storage/create-id';
 import type { Library } from '@/storage/library';
 import { insertRecording } from '@/storage/recording-rows';
 import type { Recording } from '@/storage/schema/recordings';
+import { transcribeIfAutomatic } from '@/transcript/transcribe-if-automatic';
 
-import { deriveTitleFromFileName } from './file-title';
 import { getFolder } from './folder-rows';
-import { isPlayableOn } from './playable-formats';
-import { probeAudioFile } from './probe-audio-file';
-
-const RESERVED_SPACE_BYTES = 50e6;
+import { importAudioFile } from './import-audio-file';
 
 interface ImportOptions {
   folderId: string | null;
@@ -20,47 +14,23 @@ interface ImportOptions {
 }
 
 /** Adds `document` to the library as a recording. A failure leaves no file and no row. */
-export async function importDocument(
+export function importDocument(
   library: Library,
   document: PickedDocument,
   { folderId, platform }: ImportOptions,
 ): Promise<Recording> {
-  const { database, fileStore } = library;
-  const missingBytes =
-    document.sizeBytes + RESERVED_SPACE_BYTES - (await fileStore.getFreeSpaceBytes());
-  if (missingBytes > 0) {
-    throw new UserFacingError(
-      `Not enough storage. Free up ${formatSize(missingBytes)} and try again.`,
-    );
-  }
-
-  const id = createId();
-  let filePath = `${library.temporaryDirectory}/${id}`;
-  try {
-    await fileStore.createDirectory(library.temporaryDirectory);
-    await document.saveToPath(filePath);
-    const audioInfo = await probeAudioFile(fileStore, filePath);
-    if (!audioInfo) {
-      throw new UserFacingError("This isn't an audio file, or it is damaged.");
-    }
-
-    const audioPath = `${library.audioDirectory}/${id}.${audioInfo.extension}`;
-    await fileStore.moveFile(filePath, audioPath);
-    filePath = audioPath;
-    return await insertRecording(database, {
-      id,
-      title: deriveTitleFromFileName(document.name),
+  return importAudioFile(library, document, platform, (fields) =>
+    library.database.transaction(async (transaction) => {
       // The user can delete the folder while a large file is being copied.
-      folderId: (await getFolder(database, folderId))?.id,
-      source: 'phone',
-      filePath,
-      durationSec: audioInfo.durationSec,
-      sizeBytes: await fileStore.getSizeBytes(filePath),
-      isPlayable: isPlayableOn(platform, audioInfo),
-      createdAt: new Date(),
-    });
-  } catch (error) {
-    await fileStore.deleteFile(filePath);
-    throw error;
-  }
+      const folder = await getFolder(transaction, folderId);
+      const recording = await insertRecording(transaction, {
+        ...fields,
+        folderId: folder?.id,
+        source: 'phone',
+        createdAt: new Date(),
+      });
+      await transcribeIfAutomatic({ ...library, database: transaction }, recording.id);
+      return recording;
+    }),
+  );
 }
