@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '@/api/error-messages';
+import { playHaptic } from '@/components/haptics';
+import { HeaderButton } from '@/components/HeaderButton';
+import { RecordButton } from '@/components/RecordButton';
+import { showToast } from '@/components/toast-store';
+
+import { isCaptureOpen } from './recorder-state';
+import { useRecorder, useRecorderState } from './use-recorder';
+
+interface CaptureControlsProps {
+  /** False for a screen that navigates by itself when the capture ends. */
+  opensSavedRecording?: boolean;
+}
+
+function showCommandFeedback(command: Promise<void>): void {
+  playHaptic('selection');
+  command.catch((error: unknown) => showToast(getErrorMessage(error)));
+}
+
+export function CaptureControls({ opensSavedRecording = true }: CaptureControlsProps) {
+  const recorder = useRecorder();
+  const status = useRecorderState((state) => state.status);
+  const isDisabled = !isCaptureOpen(status);
+  const isPaused = status === 'paused';
+
+  async function stopRecording() {
+    const recording = await recorder.stopRecording();
+    if (recording && opensSavedRecording) {
+      router.push({ pathname: '/recording/[id]', params: { id: recording.id } });
+    }
+  }
+
+  return (
+    <View style={styles.controls}>
+      <HeaderButton
+        icon="bookmarkAdd"
+        accessibilityLabel="Add bookmark"
+        disabled={isDisabled}
+        onPress={() => showCommandFeedback(recorder.addBookmark())}
+      />
+      <RecordButton
+        form="stop"
+        accessibilityLabel="Stop recording"
+        disabled={isDisabled}
+        onPress={() => void stopRecording()}
+      />
+      <HeaderButton
+        icon={isPaused ? 'microphone' : 'pause'}
+        filled={isPaused}
+        accessibilityLabel={isPaused ? 'Resume recording' : 'Pause recording'}
+        disabled={isDisabled}
+        onPress={() =>
+          showCommandFeedback(isPaused ? recorder.resumeRecording() : recorder.pauseRecording())
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 36 },
+});

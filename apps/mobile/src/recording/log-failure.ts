@@ -1,0 +1,11 @@
+/** Awaits a secondary operation, whose failure must not stop a capture or its save. */
+export async function logFailure(
+  operationName: string,
+  operation: Promise<unknown>,
+): Promise<void> {
+  try {
+    await operation;
+  } catch (error) {
+    console.warn(`${operationName} failed`, error);
+  }
+}
