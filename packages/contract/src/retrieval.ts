@@ -1,0 +1,130 @@
+import { MAX_ASK_SEGMENT_COUNT } from './limits';
+import {
+  findPassages,
+  getInverseFrequency,
+  type SegmentRange,
+  type TermMatch,
+} from './retrieval-passages';
+import { parseQuestion, type Query, type QuestionIntent } from './retrieval-query';
+import { rankSegments } from './retrieval-ranking';
+import { extractTerms } from './retrieval-terms';
+import { foldSearchText } from './search-text';
+import type { SourceSegment } from './segments';
+
+export type { SegmentRange, TermMatch };
+
+const MAX_SEARCH_TERM_COUNT = 8;
+const REPLY_SEGMENT_COUNT = 2;
+/** The best matches bring their next segment, which often continues with "It is…" or "They…". */
+const CONTINUED_MATCH_COUNT = 3;
+
+/** What to search for when a question has no subject of its own. */
+const INTENT_CUES: Record<QuestionIntent, string[]> = {
+  actions: ["i'll ", ' will ', 'need to', 'have to', 'can you', 'please', 'remind', 'remember to'],
+  decisions: ['decid', 'decision', 'agree', 'go with', 'going with', 'go for', 'settle', 'approv'],
+  overview: ['today', 'talk about', 'agenda', 'goal', 'important', 'decid', 'need to', 'the '],
+  fact: [],
+};
+
+export interface PositionedSegment extends SourceSegment {
+  /** The 0-based index of the segment in its recording. */
+  position: number;
+}
+
+/** The segments that a question may draw on: one recording or all, never the recycle bin. */
+export interface SegmentStore {
+  countSegments(): Promise<number>;
+  /** Returns an entry for each segment whose folded text contains at least one of `terms`. */
+  findTermMatches(terms: string[]): Promise<TermMatch[]>;
+  loadRanges(ranges: SegmentRange[]): Promise<PositionedSegment[]>;
+}
+
+function getSearchTerms({ keywords, intent }: Query): string[] {
+  if (keywords.length === 0) {
+    return INTENT_CUES[intent];
+  }
+  // Longer words tend to be rarer, so they are the ones to keep.
+  return keywords
+    .map(({ prefix }) => prefix)
+    .sort((left, right) => right.length - left.length)
+    .slice(0, MAX_SEARCH_TERM_COUNT);
+}
+
+/** Ranks for a question without a subject: by the intent's cues, then by amount of content. */
+function rankByCues({ intent, speakerLabels }: Query, segments: PositionedSegment[]) {
+  return segments
+    .filter(
+      ({ speakerLabel }) => speakerLabels.length === 0 || speakerLabels.includes(speakerLabel),
+    )
+    .map((segment) => {
+      const foldedText = foldSearchText(segment.text);
+      const cueCount = INTENT_CUES[intent].filter((cue) => foldedText.includes(cue)).length;
+      return { segment, cueCount, termCount: extractTerms(segment.text).length };
+    })
+    .sort((left, right) => right.cueCount - left.cueCount || right.termCount - left.termCount)
+    .map(({ segment }) => segment);
+}
+
+function rankByKeywords(
+  query: Query,
+  segments: PositionedSegment[],
+  weightsByPrefix: Map<string, number>,
+): PositionedSegment[] {
+  const unsearchedWeight = Math.min(...weightsByPrefix.values());
+  const weightsByTerm = new Map(
+    query.keywords.map(({ term, prefix }) => [term, weightsByPrefix.get(prefix)]),
+  );
+  return rankSegments(query, segments, (term) => weightsByTerm.get(term) ?? unsearchedWeight)
+    .filter(({ matchedTerms }) => matchedTerms.length > 0)
+    .map(({ segment }) => segment);
+}
+
+/** Returns the best matches, each followed by the reply to it if it asks a question. */
+function selectWithReplies(
+  rankedSegments: PositionedSegment[],
+  loadedSegments: PositionedSegment[],
+): PositionedSegment[] {
+  const selectedSegments = rankedSegments.slice(0, MAX_ASK_SEGMENT_COUNT).flatMap((match, rank) => {
+    const continuationCount = rank < CONTINUED_MATCH_COUNT ? 1 : 0;
+    const followingCount = /[?？؟]/.test(match.text) ? REPLY_SEGMENT_COUNT : continuationCount;
+    return loadedSegments
+      .filter(
+        ({ recordingId, position }) =>
+          position >= match.position &&
+          position <= match.position + followingCount &&
+          recordingId === match.recordingId,
+      )
+      .sort((left, right) => left.position - right.position);
+  });
+  return Array.from(new Set(selectedSegments)).slice(0, MAX_ASK_SEGMENT_COUNT);
+}
+
+/**
+ * Returns the segments to send with `question` to `POST /ask`, best first. It scans the store for
+ * match positions only, and loads the text of just the few passages where matches are densest.
+ */
+export async function retrieveSegments(
+  question: string,
+  store: SegmentStore,
+): Promise<SourceSegment[]> {
+  const searchTerms = getSearchTerms(parseQuestion(question));
+  const matches = searchTerms.length > 0 ? await store.findTermMatches(searchTerms) : [];
+  if (matches.length === 0) {
+    return [];
+  }
+
+  const segmentCount = await store.countSegments();
+  const weightedTerms = searchTerms.map(
+    (term, termIndex) => [term, getInverseFrequency(matches, termIndex, segmentCount)] as const,
+  );
+  const termWeights = weightedTerms.map(([, weight]) => weight);
+  const segments = await store.loadRanges(findPassages(matches, termWeights));
+
+  const speakerLabels = segments.map(({ speakerLabel }) => speakerLabel);
+  const query = parseQuestion(question, speakerLabels);
+  const rankedSegments =
+    query.keywords.length > 0
+      ? rankByKeywords(query, segments, new Map(weightedTerms))
+      : rankByCues(query, segments);
+  return selectWithReplies(rankedSegments, segments).map(({ position, ...segment }) => segment);
+}
