@@ -1,0 +1,74 @@
+import { countLeadingWords, endsWithPause, hasTag, joinNormalForms, type Word } from './statement';
+import { createAlternation } from './vocabulary';
+
+const LEAD_IN_PATTERN = new RegExp(
+  `^${createAlternation(`
+    and, but, or, so(?! (?:far|many|much|long)), then, okay, ok, yeah, yep, yes, alright, all right,
+    anyway, also, now(?! (?:that|is)), of course, in fact, you see, because(?! of), cause, hey,
+    (?:i|we) (?:just |also |do |still |really |personally )?(?:think|guess|believe|suppose|feel like)(?: that(?= (?:we|the|i|you|it|there|if|this)))?(?! (?:so|not|about|of|in) ),
+    i(?: would|'d) say, the (?:thing|point) is(?: that)?, (?:as|like) (?:i|you|we) (?:said|mentioned),
+    note to self, quick note, to be honest, by the way, in other words, just(?= (?:i|we|the|you) ),
+    (?:well|right|like)(?= (?:i|we|you|the|it|that|this|there|if|so|okay)(?:'\\w+)? )
+  `)} `,
+);
+
+/** These open a sentence without adding to it only when a comma follows. */
+const PAUSED_LEAD_IN_PATTERN = new RegExp(
+  `^${createAlternation(`
+    well, right, no, sure, good, great, cool, fine, perfect, sorry, look, see, like, again, however,
+    therefore, first of all, first(?:ly)?, second(?:ly)?, third(?:ly)?, fourth, next, last(?:ly)?,
+    finally, plus, exactly, absolutely, thanks, thank you, for (?:example|instance), in addition,
+    furthermore, moreover, indeed, one more thing, last thing, hi, hello, agreed
+  `)} `,
+);
+
+const TAG_PATTERN = new RegExp(
+  ` ${createAlternation(`
+    right, okay, ok, yeah, yes, no, well, then, though, really, anyway, please, i think, i guess,
+    i suppose, you see, (?:is|was|does|do|are|did|would|wo|ca)n't (?:it|we|you|they|he|she)
+  `)}$`,
+);
+
+const TRAILER_PATTERN = new RegExp(
+  ` ${createAlternation(`
+    and, but, or, because, and then, (?<!(?:or|do|think|hope|did) )so, and so (?:on|forth),
+    (?:or|and) (?:something|whatever|stuff|things)(?: like th(?:at|is))?, et ?cetera
+  `)}$`,
+);
+
+function countTrailingWords(words: Word[], pattern: RegExp): number {
+  const matchedText = pattern.exec(` ${joinNormalForms(words.slice(-5))}`)?.[0] ?? '';
+  return matchedText.split(' ').length - 1;
+}
+
+function countLeadInWords(words: Word[]): number {
+  const openingWords = words.slice(0, 8);
+  const pausedCount = countLeadingWords(openingWords, PAUSED_LEAD_IN_PATTERN);
+  if (endsWithPause(words[pausedCount - 1])) {
+    return pausedCount;
+  }
+  // "Because it rained, we left" needs its first word; "Because we left" does not.
+  const hasMainClause = words.some(
+    (word, index) =>
+      endsWithPause(word) && hasTag(words[index + 1], 'PRON', 'DET', 'PROPN', 'NOUN'),
+  );
+  return words[0]?.normal === 'because' && hasMainClause
+    ? 0
+    : countLeadingWords(openingWords, LEAD_IN_PATTERN);
+}
+
+function countTrailerWords(words: Word[]): number {
+  const tagCount = countTrailingWords(words, TAG_PATTERN);
+  const isTag = tagCount > 0 && endsWithPause(words.at(-tagCount - 1));
+  return isTag ? tagCount : countTrailingWords(words, TRAILER_PATTERN);
+}
+
+/** Removes conversational openings ("Okay, so I think") and endings (", right?", "or whatever"). */
+export function trimClause(words: Word[]): Word[] {
+  const remainingWords = words.slice(countLeadInWords(words));
+  const trimmedWords = remainingWords.slice(
+    0,
+    remainingWords.length - countTrailerWords(remainingWords),
+  );
+  return trimmedWords.length === words.length ? words : trimClause(trimmedWords);
+}

@@ -1,0 +1,65 @@
+import type { SourceSegment } from '@earmark/contract/segments';
+
+export interface SpokenWord {
+  /** As transcribed, with its punctuation. */
+  text: string;
+  /** Case-folded, without surrounding punctuation. */
+  normal: string;
+  segment: SourceSegment;
+}
+
+export interface Word extends SpokenWord {
+  /** A Universal Dependencies part of speech, such as `NOUN`. A contraction has its first part's. */
+  tag: string;
+  /** The stem of a content word; undefined for a function word. */
+  term: string | undefined;
+}
+
+/** A sentence, or some clauses of a long one, rewritten as a line of notes. */
+export interface Statement {
+  text: string;
+  words: Word[];
+  /** The normal form of its words, with the lead-ins that `text` omits, for matching cue phrases. */
+  cueText: string;
+  segments: SourceSegment[];
+  speakerLabel: string;
+  isQuestion: boolean;
+  /** Whether it is a whole clause, free of the marks of a false start. */
+  isWellFormed: boolean;
+  /** Whether it has a pronoun that refers to something outside it. */
+  isDependent: boolean;
+}
+
+export function listSegments(words: SpokenWord[]): SourceSegment[] {
+  return [...new Set(words.map(({ segment }) => segment))];
+}
+
+export function listTerms(words: Word[]): string[] {
+  return [...new Set(words.map(({ term }) => term).filter((term) => term !== undefined))];
+}
+
+export function joinNormalForms(words: SpokenWord[]): string {
+  return words.map(({ normal }) => normal).join(' ');
+}
+
+export function joinWords(words: SpokenWord[]): string {
+  return words.map(({ text }) => text).join(' ');
+}
+
+/** Returns how many of the first `words` match `pattern`, which is anchored and ends with a space. */
+export function countLeadingWords(words: SpokenWord[], pattern: RegExp): number {
+  const matchedText = pattern.exec(`${joinNormalForms(words)} `)?.[0] ?? '';
+  return matchedText.split(' ').length - 1;
+}
+
+export function hasTag(word: Word | undefined, ...tags: string[]): boolean {
+  return word !== undefined && tags.includes(word.tag);
+}
+
+export function isNoun(word: Word | undefined): boolean {
+  return hasTag(word, 'NOUN', 'PROPN');
+}
+
+export function endsWithPause(word: SpokenWord | undefined): boolean {
+  return word !== undefined && /[,;:—…]$/.test(word.text);
+}

@@ -1,0 +1,49 @@
+import type { LineReference, SummaryTemplate } from '@earmark/contract/summaries';
+
+import type { TranscriptAnalysis } from '../analysis/analyze-transcript';
+import { type KeyPhrase, rankKeyPhrases, selectDistinctPhrases } from '../analysis/key-phrases';
+import { createLineReference } from '../analysis/notes';
+
+/** A shorter recording is covered by its other key points. */
+const MIN_WORD_COUNT = 400;
+const MAX_SUBJECT_COUNT = 7;
+const MIN_MENTION_COUNT = 2;
+
+const RECORDING_NOUNS: Record<SummaryTemplate, string> = {
+  meeting: 'meeting',
+  class: 'class',
+  speech: 'speech',
+  brainstorm: 'session',
+  interview: 'interview',
+  general: 'recording',
+};
+
+const listFormat = new Intl.ListFormat('en');
+
+function formatSubject({ text, takesArticle }: KeyPhrase): string {
+  return takesArticle ? `the ${text}` : text;
+}
+
+/** Returns an English line that names the recording's main subjects, citing where each first comes up. */
+export function writeOverview(
+  { language, statements, termWeights, wordCount }: TranscriptAnalysis,
+  template: SummaryTemplate,
+): LineReference[] {
+  if (language !== 'en' || wordCount < MIN_WORD_COUNT) {
+    return [];
+  }
+  const phrases = rankKeyPhrases(statements, termWeights).filter(
+    ({ count }) => count >= MIN_MENTION_COUNT,
+  );
+  const subjects = selectDistinctPhrases(phrases, MAX_SUBJECT_COUNT);
+  const [mainSubject, ...otherSubjects] = subjects.map(formatSubject);
+  if (!mainSubject || otherSubjects.length === 0) {
+    return [];
+  }
+  return [
+    createLineReference({
+      text: `The ${RECORDING_NOUNS[template]} was about ${mainSubject} and also covered ${listFormat.format(otherSubjects)}.`,
+      segments: [...new Set(subjects.flatMap(({ firstStatement }) => firstStatement.segments))],
+    }),
+  ];
+}
