@@ -179,7 +179,7 @@ CREATE TABLE `summaries` (
 	`search_text` text NOT NULL,
 	`body` text NOT NULL,
 	`key_points` text NOT NULL,
-	`lines` text NOT NULL,
+	`item_start_times_ms` text NOT NULL,
 	`generated_at` integer NOT NULL,
 	`transcript_version` integer NOT NULL,
 	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade

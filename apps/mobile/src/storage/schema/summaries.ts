@@ -4,12 +4,6 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { defineBooleanColumn, defineIdColumn, defineTimestampColumn } from './columns';
 import { defineRecordingIdColumn } from './recordings';
 
-/** One list item of a summary's body, unescaped, with the time at which it was spoken. */
-export interface SummaryLine {
-  text: string;
-  startMs: number | null;
-}
-
 /** A summary is stale while its `transcriptVersion` differs from its recording's. */
 export const summaries = sqliteTable('summaries', {
   id: defineIdColumn(),
@@ -19,10 +13,12 @@ export const summaries = sqliteTable('summaries', {
   searchText: text().notNull(),
   body: text().notNull(),
   keyPoints: text({ mode: 'json' }).$type<string[]>().notNull(),
-  lines: text({ mode: 'json' }).$type<SummaryLine[]>().notNull(),
+  /** The time at which each list item of `body` was spoken. */
+  itemStartTimesMs: text({ mode: 'json' }).$type<(number | null)[]>().notNull(),
   generatedAt: defineTimestampColumn().notNull(),
   transcriptVersion: integer().notNull(),
 });
+export type Summary = typeof summaries.$inferSelect;
 
 export const actionItems = sqliteTable(
   'action_items',
