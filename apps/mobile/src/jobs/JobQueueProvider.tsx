@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 
 import { useAiEngine } from '@/api/use-ai-engine';
+import { useCapabilities } from '@/api/use-capabilities';
 import { useServices } from '@/platform/services';
 import { useLibrary } from '@/storage/use-library';
 
@@ -22,6 +23,9 @@ export function JobQueueProvider({ handlers, children }: JobQueueProviderProps) 
     () => createJobQueue({ library, aiEngine, networkMonitor, handlers }),
     [library, aiEngine, networkMonitor, handlers],
   );
+
+  // Stores the server's languages while it is reachable, so that a job can be queued offline.
+  useCapabilities();
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) =>

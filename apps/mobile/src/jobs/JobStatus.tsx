@@ -1,11 +1,10 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { getErrorMessage } from '@/api/error-messages';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast-store';
+import { showErrorToast } from '@/components/toast-store';
 import { useToneColors } from '@/components/tones';
 import { CORNER_RADIUS } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
@@ -40,7 +39,7 @@ export function JobStatus({ state, processingLabel, style }: JobStatusProps) {
 
   function renderAction(title: string, updateJob: (jobId: string) => Promise<void>) {
     function handlePress() {
-      updateJob(state.jobId).catch((error: unknown) => showToast(getErrorMessage(error)));
+      updateJob(state.jobId).catch(showErrorToast);
     }
     return (
       <Button

@@ -21,6 +21,12 @@ export function isTranscriptionPending({ transcriptStatus }: Pick<Recording, 'tr
   return transcriptStatus === 'queued' || transcriptStatus === 'processing';
 }
 
+/** The language of a recording is known once it is transcribed, or if it was captured live. */
+export function getSpokenLanguage(recording: Recording, defaultLanguage: string): string {
+  const isLiveRecording = recording.source === 'voiceNote' || recording.source === 'translation';
+  return isLiveRecording || hasTranscript(recording) ? recording.language : defaultLanguage;
+}
+
 function getTranscriptStatus(
   recording: Recording,
   jobStatus: JobStatusChange,

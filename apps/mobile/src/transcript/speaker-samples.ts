@@ -1,5 +1,5 @@
 import type { SpeakerSample } from '@earmark/contract/transcripts';
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { runWithOpenFile } from '@/platform/file-store';
@@ -7,6 +7,7 @@ import { createId } from '@/storage/create-id';
 import type { Database } from '@/storage/database';
 import type { Library } from '@/storage/library';
 import { speakerSamples } from '@/storage/schema/transcripts';
+import { getAdditionErrorMessage } from '@/voiceprints/voiceprint-library';
 
 export type StoredSpeakerSample = typeof speakerSamples.$inferSelect;
 
@@ -21,16 +22,22 @@ export function matchSpeakerSample(recordingId: string, speakerLabel: string) {
   );
 }
 
-export function findSpeakerSample(
+/** Returns the speaker's longest clip, if there is one and a voiceprint of that name can be added. */
+export async function findEnrollableSample(
   database: Database,
   recordingId: string,
   speakerLabel: string,
-): Promise<StoredSpeakerSample | undefined> {
-  return database
+): Promise<StoredSpeakerSample | null> {
+  if ((await getAdditionErrorMessage(database, speakerLabel)) !== null) {
+    return null;
+  }
+  const sample = await database
     .select()
     .from(speakerSamples)
     .where(matchSpeakerSample(recordingId, speakerLabel))
+    .orderBy(desc(speakerSamples.sampleSec))
     .get();
+  return sample ?? null;
 }
 
 /** Writes each clip to a new file and returns the rows to insert. */

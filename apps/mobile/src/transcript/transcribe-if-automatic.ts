@@ -2,7 +2,7 @@ import type { Library } from '@/storage/library';
 import { getRecording } from '@/storage/recording-rows';
 import { getAccountSettings } from '@/storage/settings';
 
-import { hasTranscript, requestTranscription } from './request-transcription';
+import { getSpokenLanguage, hasTranscript, requestTranscription } from './request-transcription';
 
 /** Queues the transcription of a new recording if the user has turned that setting on. */
 export async function transcribeIfAutomatic(
@@ -14,8 +14,6 @@ export async function transcribeIfAutomatic(
   if (!recording || hasTranscript(recording)) {
     return;
   }
-  // The user chose a live recording's language before it started.
-  const isLiveRecording = recording.source === 'voiceNote' || recording.source === 'translation';
-  const language = isLiveRecording ? recording.language : transcriptionLanguage;
+  const language = getSpokenLanguage(recording, transcriptionLanguage);
   await requestTranscription(database, recordingId, language);
 }

@@ -1,0 +1,1 @@
+export { VoiceprintsScreen as default } from '@/voiceprints/VoiceprintsScreen';

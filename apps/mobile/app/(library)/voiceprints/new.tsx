@@ -1,0 +1,1 @@
+export { NewVoiceprintScreen as default } from '@/voiceprints/NewVoiceprintScreen';
