@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/theme/layout';
 
+import { ChapterButton } from './ChapterButton';
 import type { PlayableRecording } from './player';
 import { SkipSilenceButton } from './SkipSilenceButton';
 import { TransportRow } from './TransportRow';
@@ -9,6 +10,7 @@ import { TransportRow } from './TransportRow';
 export function PlaybackTransport({ recording }: { recording: PlayableRecording }) {
   return (
     <View style={styles.transport}>
+      {recording.isPlayable && <ChapterButton recording={recording} />}
       <TransportRow
         recording={recording}
         trailing={recording.isPlayable && <SkipSilenceButton recordingId={recording.id} />}

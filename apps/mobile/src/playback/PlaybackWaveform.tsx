@@ -3,14 +3,15 @@ import { useMemo } from 'react';
 import { Banner } from '@/components/Banner';
 import { Waveform } from '@/components/Waveform';
 import type { ColorRange } from '@/components/waveform-paths';
-import { bookmarks, playbackPositions, waveforms } from '@/storage/schema/recordings';
+import { bookmarks, waveforms } from '@/storage/schema/recordings';
 import { useLibraryQuery } from '@/storage/use-library-query';
 
 import { UNPLAYABLE_FORMAT_MESSAGE } from './playback-messages';
-import { getSavedPositionMs, getWaveformPeaks, listBookmarkPositionsMs } from './playback-queries';
+import { getWaveformPeaks, listBookmarkPositionsMs } from './playback-queries';
 import type { PlayableRecording } from './player';
 import { Scrubber } from './Scrubber';
 import { usePlaybackPosition, usePlaybackState, usePlayer } from './use-player';
+import { useSavedPositionMs } from './use-saved-position';
 
 const NO_PEAKS: number[] = [];
 
@@ -33,11 +34,7 @@ export function PlaybackWaveform({ recording, colorRanges, height }: PlaybackWav
     tables: [bookmarks],
     load: (database) => listBookmarkPositionsMs(database, recording.id),
   });
-  const { data: savedPositionMs = 0 } = useLibraryQuery({
-    key: ['savedPosition', recording.id],
-    tables: [playbackPositions],
-    load: (database) => getSavedPositionMs(database, recording.id),
-  });
+  const savedPositionMs = useSavedPositionMs(recording.id);
   const positionMs = usePlaybackPosition(recording.id, (loadedMs) => loadedMs ?? savedPositionMs);
   const durationMs = usePlaybackState((state) =>
     state.recordingId === recording.id ? state.durationMs : recording.durationSec * 1000,

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { getErrorMessage } from '@/api/error-messages';
-import { showToast } from '@/components/toast-store';
+import { showErrorToast } from '@/components/toast-store';
 import { useServices } from '@/platform/services';
+import { useMicrophone } from '@/recording/use-recorder';
 import { useLibrary } from '@/storage/use-library';
 
 import { createPlayer } from './player';
@@ -11,19 +11,20 @@ import { PlayerContext } from './use-player';
 export function PlayerProvider({ children }: { children: ReactNode }) {
   const { audioPlayer } = useServices();
   const library = useLibrary();
+  const microphone = useMicrophone();
   const [player] = useState(() =>
     createPlayer({
       library,
       audioPlayer,
-      preparePlayback: () => Promise.resolve(),
-      onError: (error) => showToast(getErrorMessage(error)),
+      microphone,
+      onError: showErrorToast,
     }),
   );
 
   useEffect(() => {
-    const unsubscribeFromLibrary = player.observeLibrary();
+    const stopObserving = player.startObserving();
     return () => {
-      unsubscribeFromLibrary();
+      stopObserving();
       void player.stop();
     };
   }, [player]);

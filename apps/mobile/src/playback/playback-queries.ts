@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/storage/database';
+import { chapters } from '@/storage/schema/outlines';
 import { bookmarks, playbackPositions, recordings, waveforms } from '@/storage/schema/recordings';
 import { segments } from '@/storage/schema/transcripts';
 
@@ -61,4 +62,13 @@ export async function listBookmarkPositionsMs(
 
 export async function hasSegments(database: Database, recordingId: string): Promise<boolean> {
   return (await database.$count(segments, eq(segments.recordingId, recordingId))) > 0;
+}
+
+export function listChapters(database: Database, recordingId: string) {
+  return database
+    .select()
+    .from(chapters)
+    .where(eq(chapters.recordingId, recordingId))
+    .orderBy(chapters.startMs)
+    .all();
 }

@@ -3,6 +3,7 @@ import { getTableName } from 'drizzle-orm';
 
 import type { AudioPlayer } from '@/platform/audio-player';
 import { UserFacingError } from '@/platform/user-facing-error';
+import type { Microphone } from '@/recording/microphone';
 import type { Library } from '@/storage/library';
 import { getRecording } from '@/storage/recording-rows';
 import { type Recording, recordings } from '@/storage/schema/recordings';
@@ -32,24 +33,18 @@ export interface Player {
   stop(): Promise<void>;
   setRate(rate: number): Promise<void>;
   setSkipsSilence(skipsSilence: boolean): Promise<void>;
-  /** Applies library changes to the loaded recording, until the returned function is called. */
-  observeLibrary(): () => void;
+  /** Reacts to library changes and to the start of a capture, until the returned function is called. */
+  startObserving(): () => void;
 }
 
 interface PlayerOptions {
   library: Library;
   audioPlayer: AudioPlayer;
-  /** Rejects while the microphone is in use. */
-  preparePlayback: () => Promise<void>;
+  microphone: Microphone;
   onError: (error: unknown) => void;
 }
 
-export function createPlayer({
-  library,
-  audioPlayer,
-  preparePlayback,
-  onError,
-}: PlayerOptions): Player {
+export function createPlayer({ library, audioPlayer, microphone, onError }: PlayerOptions): Player {
   const { database } = library;
   const store = createPlaybackStore();
   const mutex = new Mutex();
@@ -106,7 +101,7 @@ export function createPlayer({
     if (!recording.isPlayable) {
       throw new UserFacingError(UNPLAYABLE_FORMAT_MESSAGE);
     }
-    await preparePlayback();
+    await microphone.preparePlayback();
     const loadedSession = await loadRecording(recording, startMs);
     await loadedSession.play();
   }
@@ -119,6 +114,21 @@ export function createPlayer({
     const recording = await getRecording(database, session.recordingId);
     if (recording?.filePath !== session.filePath || recording.deletedAt !== null) {
       await closeSession();
+    }
+  }
+
+  function handleTableChanges(tableNames: Set<string>) {
+    if (tableNames.has(getTableName(recordings))) {
+      void runCommand(closeStaleSession);
+    }
+    if (tableNames.has(getTableName(segments))) {
+      void runCommand(loadSilences);
+    }
+  }
+
+  function handleMicrophoneChange() {
+    if (microphone.isHeld()) {
+      void runCommand(closeSession);
     }
   }
 
@@ -157,14 +167,13 @@ export function createPlayer({
         store.setState({ skipsSilence });
         await loadSilences();
       }),
-    observeLibrary: () =>
-      library.subscribeToChanges((tableNames) => {
-        if (tableNames.has(getTableName(recordings))) {
-          void runCommand(closeStaleSession);
-        }
-        if (tableNames.has(getTableName(segments))) {
-          void runCommand(loadSilences);
-        }
-      }),
+    startObserving() {
+      const unsubscribeFromLibrary = library.subscribeToChanges(handleTableChanges);
+      const unsubscribeFromMicrophone = microphone.subscribe(handleMicrophoneChange);
+      return () => {
+        unsubscribeFromLibrary();
+        unsubscribeFromMicrophone();
+      };
+    },
   };
 }
