@@ -1,0 +1,35 @@
+import { getErrorMessage } from '@/api/error-messages';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { LoadingState } from '@/components/LoadingState';
+import { Screen } from '@/components/Screen';
+import { devices } from '@/storage/schema/devices';
+import { useLibraryQuery } from '@/storage/use-library-query';
+
+import { getDevice } from './device-rows';
+import { DeviceDetail } from './DeviceDetail';
+
+export function DeviceScreen({ deviceId }: { deviceId: string }) {
+  const deviceQuery = useLibraryQuery({
+    key: ['device', deviceId],
+    tables: [devices],
+    load: (database) => getDevice(database, deviceId),
+  });
+  const device = deviceQuery.data;
+
+  return (
+    <Screen title={device?.model ?? 'Device'} background="grouped">
+      {deviceQuery.isPending && <LoadingState />}
+      {deviceQuery.isLoadingError && (
+        <ErrorState
+          message={getErrorMessage(deviceQuery.error)}
+          onRetry={() => void deviceQuery.refetch()}
+        />
+      )}
+      {device === null && (
+        <EmptyState icon="device" title="Device not found" message="Go back and search for it." />
+      )}
+      {device && <DeviceDetail device={device} />}
+    </Screen>
+  );
+}
