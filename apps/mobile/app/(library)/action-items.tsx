@@ -1,0 +1,1 @@
+export { ActionItemsScreen as default } from '@/action-items/ActionItemsScreen';

@@ -1,0 +1,45 @@
+import { parseDate } from 'chrono-node/en';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { UserFacingError } from '@/platform/user-facing-error';
+
+/** In "03/04" either number can be the month. */
+const NUMERIC_DATE_PATTERN = /(?:^|\s)\d{1,2}[/.-]\d{1,2}/;
+const RELATIVE_DAY_NAMES = new Map([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
+
+/** Returns the ISO date that `text` names, such as "Friday" or "12 March"; null for blank text. */
+export function parseDueDate(text: string, now: Date): string | null {
+  if (text.trim() === '') {
+    return null;
+  }
+  if (NUMERIC_DATE_PATTERN.test(text)) {
+    throw new UserFacingError('Write the month as a word, like 12 March.');
+  }
+  const date = parseDate(text, now, { forwardDate: true });
+  if (!date) {
+    throw new UserFacingError('Enter a day like tomorrow, Friday or 12 March.');
+  }
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** Returns, for example, "12 Mar 2027", which `parseDueDate` reads back unchanged. */
+export function formatDueDate(dueDate: string): string {
+  return format(parseISO(dueDate), 'd MMM yyyy');
+}
+
+export function formatRelativeDueDate(dueDate: string, now: Date): string {
+  return (
+    RELATIVE_DAY_NAMES.get(differenceInCalendarDays(parseISO(dueDate), now)) ??
+    formatDueDate(dueDate)
+  );
+}
+
+export function isOverdue(dueDate: string, now: Date): boolean {
+  return differenceInCalendarDays(parseISO(dueDate), now) < 0;
+}

@@ -1,0 +1,61 @@
+import { and, eq } from 'drizzle-orm';
+import { useState } from 'react';
+
+import { Pill } from '@/components/Pill';
+import { PillRow } from '@/components/PillRow';
+import { Screen } from '@/components/Screen';
+import { recordings } from '@/storage/schema/recordings';
+import { useLibrary } from '@/storage/use-library';
+import { useLibraryQuery } from '@/storage/use-library-query';
+
+import { askQuestion } from './answer-job';
+import { AnswerList } from './AnswerList';
+import { QuestionBox } from './QuestionBox';
+import { isRecordingInScope } from './segment-store';
+
+/** With a `recordingId`, the user chooses between that recording and all recordings. */
+export function AskScreen({ recordingId }: { recordingId?: string }) {
+  const { database } = useLibrary();
+  const [scopeRecordingId, setScopeRecordingId] = useState(recordingId ?? null);
+  const { data: transcriptCount } = useLibraryQuery({
+    key: ['transcriptCount', scopeRecordingId],
+    tables: [recordings],
+    load: async () =>
+      database.$count(
+        recordings,
+        and(isRecordingInScope(scopeRecordingId), eq(recordings.transcriptStatus, 'done')),
+      ),
+  });
+  const hasTranscript = transcriptCount !== 0;
+
+  return (
+    <Screen
+      title="Ask"
+      scrollable={false}
+      footer={
+        <QuestionBox
+          disabled={!hasTranscript}
+          onAsk={(question) => askQuestion(database, question, scopeRecordingId)}
+        />
+      }
+    >
+      {recordingId !== undefined && (
+        <PillRow role="tablist">
+          <Pill
+            role="tab"
+            title="This recording"
+            selected={scopeRecordingId !== null}
+            onPress={() => setScopeRecordingId(recordingId)}
+          />
+          <Pill
+            role="tab"
+            title="All recordings"
+            selected={scopeRecordingId === null}
+            onPress={() => setScopeRecordingId(null)}
+          />
+        </PillRow>
+      )}
+      <AnswerList scopeRecordingId={scopeRecordingId} hasTranscript={hasTranscript} />
+    </Screen>
+  );
+}
