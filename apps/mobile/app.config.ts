@@ -20,6 +20,12 @@ export function createAppConfig(appDirectory: string): ExpoConfig {
       bundleIdentifier: APPLICATION_ID,
       icon: { light: `${assetDirectory}/icon.png`, dark: `${assetDirectory}/icon-dark.png` },
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSLocalNetworkUsageDescription:
+          'Earmark uses the local network to find your recorder and sync its files.',
+        NSBonjourServices: ['_earmark._tcp'],
+        NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APPLICATION_ID,
@@ -29,13 +35,37 @@ export function createAppConfig(appDirectory: string): ExpoConfig {
       },
     },
     plugins: [
-      ['expo-router', { root: `${appDirectory}/app`, sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-audio',
         {
           microphonePermission: MICROPHONE_PURPOSE,
           enableBackgroundRecording: true,
           enableBackgroundPlayback: true,
+        },
+      ],
+      [
+        'react-native-audio-api',
+        {
+          iosMicrophonePermission: MICROPHONE_PURPOSE,
+          androidPermissions: [
+            'android.permission.FOREGROUND_SERVICE',
+            'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+            'android.permission.POST_NOTIFICATIONS',
+          ],
+          androidFSTypes: ['microphone'],
+          androidFSStopWithTask: false,
+        },
+      ],
+      // Recorders on the local network serve plain HTTP. The backend's URL must still be HTTPS.
+      ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+      // Config plugins apply in reverse order, so this one must precede expo-widgets.
+      `${appDirectory}/plugins/without-push-entitlement`,
+      [
+        'expo-widgets',
+        {
+          bundleIdentifier: `${APPLICATION_ID}.widgets`,
+          groupIdentifier: `group.${APPLICATION_ID}`,
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],

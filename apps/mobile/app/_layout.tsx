@@ -1,1 +1,2 @@
+export { RootErrorBoundary as ErrorBoundary } from '@/shell/RootErrorBoundary';
 export { RootLayout as default } from '@/shell/RootLayout';

@@ -3,12 +3,17 @@ import '@expo/metro-runtime';
 import { Appearance, TextInput } from 'react-native';
 
 import { createHttpAccountApi } from '@/api/account-api';
+import { createHttpAiEngine } from '@/api/http-ai-engine';
 import type { Services } from '@/platform/services';
 import { nativeSqlite } from '@/platform/native/native-sqlite';
 
 import { DEVELOPMENT_API_URL } from '../development-api-url';
+import { browserAudioPlayer } from './browser-audio-player';
+import { browserDocumentPicker } from './browser-document-picker';
 import { browserFileStore } from './browser-file-store';
 import { browserNetworkMonitor } from './browser-network-monitor';
+import { browserPcmRecorder } from './browser-pcm-recorder';
+import { createBrowserRecorderServices } from './browser-recorder-services';
 import { browserSecretStore } from './browser-secret-store';
 
 export function createBrowserServices(): Services {
@@ -17,10 +22,15 @@ export function createBrowserServices(): Services {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
   return {
+    ...createBrowserRecorderServices(),
     apiUrl: DEVELOPMENT_API_URL,
+    audioPlayer: browserAudioPlayer,
     createAccountApi: createHttpAccountApi,
+    createAiEngine: createHttpAiEngine,
+    documentPicker: browserDocumentPicker,
     fileStore: browserFileStore,
     networkMonitor: browserNetworkMonitor,
+    pcmRecorder: browserPcmRecorder,
     secretStore: browserSecretStore,
     sqlite: nativeSqlite,
   };

@@ -1,10 +1,20 @@
 import { createContext, useSyncExternalStore } from 'react';
 
 import type { AccountApi } from '@/api/account-api';
+import type { AiEngine } from '@/api/ai-engine';
 import type { ApiConnection } from '@/api/api-client';
 
+import type { AudioCapture } from './audio-capture';
+import type { AudioMode } from './audio-mode';
+import type { AudioPlayer } from './audio-player';
+import type { Battery } from './battery';
+import type { DocumentPicker } from './document-picker';
 import type { FileStore } from './file-store';
+import type { KeepAwake } from './keep-awake';
+import type { LockScreenTimer } from './lock-screen-timer';
 import type { NetworkMonitor } from './network-monitor';
+import type { PcmRecorder } from './pcm-recorder';
+import type { Permissions } from './permissions';
 import type { SecretStore } from './secret-store';
 import type { Sqlite } from './sqlite';
 import { useRequiredContext } from './use-required-context';
@@ -12,9 +22,19 @@ import { useRequiredContext } from './use-required-context';
 /** Everything outside JavaScript that the app uses. The entry point supplies the implementations. */
 export interface Services {
   apiUrl: string;
+  audioCapture: AudioCapture;
+  audioMode: AudioMode;
+  audioPlayer: AudioPlayer;
+  battery: Battery;
   createAccountApi: (connection: ApiConnection) => AccountApi;
+  createAiEngine: (connection: ApiConnection) => AiEngine;
+  documentPicker: DocumentPicker;
   fileStore: FileStore;
+  keepAwake: KeepAwake;
+  lockScreenTimer: LockScreenTimer;
   networkMonitor: NetworkMonitor;
+  pcmRecorder: PcmRecorder;
+  permissions: Permissions;
   secretStore: SecretStore;
   sqlite: Sqlite;
 }

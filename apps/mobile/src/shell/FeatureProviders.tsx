@@ -1,11 +1,27 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-/** Each provider owns work that outlives its screen. A provider can use those listed before it. */
-const FEATURE_PROVIDERS: ComponentType<{ children: ReactNode }>[] = [];
+import { RecycleBinProvider } from '@/files/RecycleBinProvider';
+import { JobQueueProvider } from '@/jobs/JobQueueProvider';
+import { LiveProvider } from '@/live/LiveProvider';
+import { PlayerProvider } from '@/playback/PlayerProvider';
+import { RecorderProvider } from '@/recording/RecorderProvider';
+import { VoiceprintSyncProvider } from '@/voiceprints/VoiceprintSyncProvider';
 
-export function FeatureProviders({ children }: { children: ReactNode }): ReactNode {
-  return FEATURE_PROVIDERS.reduceRight(
-    (content, Provider) => <Provider>{content}</Provider>,
-    children,
+import { JOB_HANDLERS } from './job-handlers';
+
+/** Mounts the work that continues while the user moves between screens. */
+export function FeatureProviders({ children }: { children: ReactNode }) {
+  return (
+    <RecorderProvider>
+      <LiveProvider>
+        <PlayerProvider>
+          <JobQueueProvider handlers={JOB_HANDLERS}>
+            <VoiceprintSyncProvider>
+              <RecycleBinProvider>{children}</RecycleBinProvider>
+            </VoiceprintSyncProvider>
+          </JobQueueProvider>
+        </PlayerProvider>
+      </LiveProvider>
+    </RecorderProvider>
   );
 }

@@ -1,7 +1,17 @@
 import { createHttpAccountApi } from '@/api/account-api';
+import { createHttpAiEngine } from '@/api/http-ai-engine';
 import { installCrypto } from '@/platform/native/install-crypto';
+import { nativeAudioCapture } from '@/platform/native/native-audio-capture';
+import { nativeAudioMode } from '@/platform/native/native-audio-mode';
+import { nativeAudioPlayer } from '@/platform/native/native-audio-player';
+import { nativeBattery } from '@/platform/native/native-battery';
+import { nativeDocumentPicker } from '@/platform/native/native-document-picker';
 import { nativeFileStore } from '@/platform/native/native-file-store';
+import { nativeKeepAwake } from '@/platform/native/native-keep-awake';
+import { nativeLockScreenTimer } from '@/platform/native/native-lock-screen-timer';
 import { createNativeNetworkMonitor } from '@/platform/native/native-network-monitor';
+import { nativePcmRecorder } from '@/platform/native/native-pcm-recorder';
+import { nativePermissions } from '@/platform/native/native-permissions';
 import { nativeSecretStore } from '@/platform/native/native-secret-store';
 import { nativeSqlite } from '@/platform/native/native-sqlite';
 import type { Services } from '@/platform/services';
@@ -10,9 +20,19 @@ export function createNativeServices(apiUrl: string): Services {
   installCrypto();
   return {
     apiUrl,
+    audioCapture: nativeAudioCapture,
+    audioMode: nativeAudioMode,
+    audioPlayer: nativeAudioPlayer,
+    battery: nativeBattery,
     createAccountApi: createHttpAccountApi,
+    createAiEngine: createHttpAiEngine,
+    documentPicker: nativeDocumentPicker,
     fileStore: nativeFileStore,
+    keepAwake: nativeKeepAwake,
+    lockScreenTimer: nativeLockScreenTimer,
     networkMonitor: createNativeNetworkMonitor(),
+    pcmRecorder: nativePcmRecorder,
+    permissions: nativePermissions,
     secretStore: nativeSecretStore,
     sqlite: nativeSqlite,
   };

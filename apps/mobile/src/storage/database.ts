@@ -27,7 +27,10 @@ export interface OpenDatabase {
   close: () => Promise<void>;
 }
 
-const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+function createDrizzleDatabase(executeQuery: AsyncRemoteCallback): Database {
+  // sqlite-proxy reads `casing` only from its third argument.
+  return drizzle(executeQuery, undefined, { casing: 'snake_case' });
+}
 
 async function prepareConnection(connection: SqliteConnection): Promise<void> {
   try {
@@ -85,8 +88,8 @@ export async function openDatabase(connection: SqliteConnection): Promise<OpenDa
     return mutex.runExclusive(() => operation().finally(notifyListeners));
   }
 
-  const unlockedDatabase = drizzle(executeQuery, DRIZZLE_CONFIG);
-  const database = drizzle((...query) => runLocked(() => executeQuery(...query)), DRIZZLE_CONFIG);
+  const unlockedDatabase = createDrizzleDatabase(executeQuery);
+  const database = createDrizzleDatabase((...query) => runLocked(() => executeQuery(...query)));
   database.transaction = (operation) => runLocked(() => unlockedDatabase.transaction(operation));
 
   return {
