@@ -1,6 +1,9 @@
+import { resolve } from 'node:path';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: { alias: { '@': resolve(import.meta.dirname, 'apps/mobile/src') } },
   test: {
     include: ['{apps/server,packages,dev,bench}/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'dev/mobile/**'],

@@ -20,6 +20,12 @@ const TRANSPILED_PACKAGES = [
 
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const { [BABEL_FILE_PATTERN]: babelTransform, ...assetTransforms } = preset.transform;
+  const babelOptions = {
+    ...babelTransform[1],
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  };
   return {
     ...preset,
     displayName: platform,
@@ -29,17 +35,7 @@ function createProject(platform) {
     testEnvironment: '<rootDir>/src/test/jest-environment.js',
     setupFilesAfterEnv: ['<rootDir>/src/test/jest-setup.ts'],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
-    transform: {
-      ...preset.transform,
-      [BABEL_FILE_PATTERN]: [
-        'babel-jest',
-        {
-          ...preset.transform[BABEL_FILE_PATTERN][1],
-          presets: ['babel-preset-expo'],
-          plugins: ['@babel/plugin-transform-dynamic-import'],
-        },
-      ],
-    },
+    transform: { ...assetTransforms, '\\.m?[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   };
 }

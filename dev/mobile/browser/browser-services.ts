@@ -4,10 +4,12 @@ import { Appearance, TextInput } from 'react-native';
 
 import { createHttpAccountApi } from '@/api/account-api';
 import { createHttpAiEngine } from '@/api/http-ai-engine';
+import { createHttpDeviceLink } from '@/devices/link/http-device-link';
 import type { Services } from '@/platform/services';
 import { nativeSqlite } from '@/platform/native/native-sqlite';
 
-import { DEVELOPMENT_API_URL } from '../development-api-url';
+import { DEVELOPMENT_API_URL, STAND_IN_RECORDER_ADDRESS } from '../development-addresses';
+import { createFakeLocalNetwork } from '../fakes/fake-local-network';
 import { browserAudioPlayer } from './browser-audio-player';
 import { browserDocumentPicker } from './browser-document-picker';
 import { browserFileStore } from './browser-file-store';
@@ -27,6 +29,7 @@ export function createBrowserServices(): Services {
     audioPlayer: browserAudioPlayer,
     createAccountApi: createHttpAccountApi,
     createAiEngine: createHttpAiEngine,
+    deviceLink: createHttpDeviceLink(createFakeLocalNetwork([STAND_IN_RECORDER_ADDRESS])),
     documentPicker: browserDocumentPicker,
     fileStore: browserFileStore,
     networkMonitor: browserNetworkMonitor,

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ApiConnection } from '@/api/api-client';
 import { getRefusal } from '@/api/request-error';
+import { deletePairingTokens } from '@/devices/pairing-tokens';
 import type { Services } from '@/platform/services';
 import { eraseLibrary, type Library, openLibrary } from '@/storage/library';
 import { deleteAccountSettings } from '@/storage/settings';
@@ -70,6 +71,7 @@ export function createSessionManager(services: Services) {
     const library = await getLibrary(userId);
     librariesByUserId.delete(userId);
     deleteAccountSettings(userId);
+    await deletePairingTokens(secretStore, userId);
     await eraseLibrary(services, library);
   }
 

@@ -80,7 +80,7 @@ export function ActionItemDialog({ item, onSubmit, onClose }: ActionItemDialogPr
         {...getFieldProps('assigneeName')}
       />
       <TextField label="Due date" placeholder="Friday, or 12 March" {...getFieldProps('dueDate')} />
-      <FieldError message={errorMessage} />
+      {errorMessage !== null && <FieldError message={errorMessage} />}
     </Dialog>
   );
 }

@@ -33,7 +33,7 @@ export function QuestionBox({ disabled, onAsk }: QuestionBoxProps) {
 
   return (
     <View style={[styles.box, { borderColor: colors.separator }]}>
-      <FieldError message={errorMessage} />
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
       <View style={styles.row}>
         <TextInput
           aria-label="Question"

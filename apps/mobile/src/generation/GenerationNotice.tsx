@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { JobStatus } from '@/jobs/JobStatus';
-import type { JobState } from '@/jobs/use-job-state';
+import type { JobState } from '@/jobs/job-state';
 import type { Recording } from '@/storage/schema/recordings';
 import { SCREEN_MARGIN } from '@/theme/layout';
 

@@ -8,6 +8,7 @@ import type { AudioCapture } from './audio-capture';
 import type { AudioMode } from './audio-mode';
 import type { AudioPlayer } from './audio-player';
 import type { Battery } from './battery';
+import type { DeviceLink } from './device-link';
 import type { DocumentPicker } from './document-picker';
 import type { FileStore } from './file-store';
 import type { KeepAwake } from './keep-awake';
@@ -28,6 +29,7 @@ export interface Services {
   battery: Battery;
   createAccountApi: (connection: ApiConnection) => AccountApi;
   createAiEngine: (connection: ApiConnection) => AiEngine;
+  deviceLink: DeviceLink;
   documentPicker: DocumentPicker;
   fileStore: FileStore;
   keepAwake: KeepAwake;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { DevicesProvider } from '@/devices/DevicesProvider';
 import { RecycleBinProvider } from '@/files/RecycleBinProvider';
 import { JobQueueProvider } from '@/jobs/JobQueueProvider';
 import { LiveProvider } from '@/live/LiveProvider';
@@ -17,7 +18,9 @@ export function FeatureProviders({ children }: { children: ReactNode }) {
         <PlayerProvider>
           <JobQueueProvider handlers={JOB_HANDLERS}>
             <VoiceprintSyncProvider>
-              <RecycleBinProvider>{children}</RecycleBinProvider>
+              <RecycleBinProvider>
+                <DevicesProvider>{children}</DevicesProvider>
+              </RecycleBinProvider>
             </VoiceprintSyncProvider>
           </JobQueueProvider>
         </PlayerProvider>

@@ -1,5 +1,6 @@
 import { createHttpAccountApi } from '@/api/account-api';
 import { createHttpAiEngine } from '@/api/http-ai-engine';
+import { createHttpDeviceLink } from '@/devices/link/http-device-link';
 import { installCrypto } from '@/platform/native/install-crypto';
 import { nativeAudioCapture } from '@/platform/native/native-audio-capture';
 import { nativeAudioMode } from '@/platform/native/native-audio-mode';
@@ -8,6 +9,7 @@ import { nativeBattery } from '@/platform/native/native-battery';
 import { nativeDocumentPicker } from '@/platform/native/native-document-picker';
 import { nativeFileStore } from '@/platform/native/native-file-store';
 import { nativeKeepAwake } from '@/platform/native/native-keep-awake';
+import { createNativeLocalNetwork } from '@/platform/native/native-local-network';
 import { nativeLockScreenTimer } from '@/platform/native/native-lock-screen-timer';
 import { createNativeNetworkMonitor } from '@/platform/native/native-network-monitor';
 import { nativePcmRecorder } from '@/platform/native/native-pcm-recorder';
@@ -26,6 +28,7 @@ export function createNativeServices(apiUrl: string): Services {
     battery: nativeBattery,
     createAccountApi: createHttpAccountApi,
     createAiEngine: createHttpAiEngine,
+    deviceLink: createHttpDeviceLink(createNativeLocalNetwork()),
     documentPicker: nativeDocumentPicker,
     fileStore: nativeFileStore,
     keepAwake: nativeKeepAwake,

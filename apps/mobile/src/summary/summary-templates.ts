@@ -14,6 +14,6 @@ export const TEMPLATE_DESCRIPTIONS: Record<
   class: { title: 'Class', subtitle: 'Concepts, definitions, assignments', icon: 'class' },
   speech: { title: 'Speech', subtitle: 'Thesis, arguments, quotes', icon: 'speech' },
   brainstorm: { title: 'Brainstorm', subtitle: 'Ideas by theme, next steps', icon: 'brainstorm' },
-  interview: { title: 'Interview', subtitle: 'Questions with their answers', icon: 'interview' },
+  interview: { title: 'Interview', subtitle: 'Questions with their answers', icon: 'microphone' },
   general: { title: 'General', subtitle: 'Key points and topics', icon: 'summary' },
 };

@@ -3,6 +3,7 @@ import type { Services } from '@/platform/services';
 import { createFakeAccountServer } from '../../../../dev/mobile/fakes/fake-account-server';
 import { createFakeAiEngine } from '../../../../dev/mobile/fakes/fake-ai-engine';
 import { createFakeAudioPlayer } from '../../../../dev/mobile/fakes/fake-audio-player';
+import { createFakeDeviceLink } from '../../../../dev/mobile/fakes/fake-device-link';
 import { createFakeDocumentPicker } from '../../../../dev/mobile/fakes/fake-document-picker';
 import { createFakeNetworkMonitor } from '../../../../dev/mobile/fakes/fake-network-monitor';
 import { createFakePcmRecorder } from '../../../../dev/mobile/fakes/fake-pcm-recorder';
@@ -25,6 +26,7 @@ export function createTestServices() {
     audioPlayer: createFakeAudioPlayer(),
     createAccountApi: accountServer.createAccountApi,
     createAiEngine: () => aiEngine,
+    deviceLink: createFakeDeviceLink(),
     documentPicker: createFakeDocumentPicker(storage.fileStore),
     networkMonitor,
     pcmRecorder: createFakePcmRecorder(),
