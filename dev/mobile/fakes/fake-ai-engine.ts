@@ -14,6 +14,7 @@ import {
   createFakeSummary,
   createFakeTranscription,
 } from './fake-ai-engine-results';
+import { createFakeLiveServer, type FakeLiveServer } from './fake-live-server';
 
 const FAKE_CAPABILITIES: Capabilities = {
   transcriptionLanguages: ['en', 'de', 'es'],
@@ -33,6 +34,7 @@ export interface FakeAiEngine extends AiEngine {
   /** The jobs that have been neither confirmed nor cancelled. */
   jobsById: Map<string, JobState>;
   voiceprintsById: Map<string, EnrolledVoiceprint>;
+  liveServer: FakeLiveServer;
 }
 
 function createNotFoundError(): RequestError {
@@ -48,6 +50,7 @@ function createNotFoundError(): RequestError {
 export function createFakeAiEngine(networkMonitor: NetworkMonitor): FakeAiEngine {
   const jobsById = new Map<string, JobState>();
   const voiceprintsById = new Map<string, EnrolledVoiceprint>();
+  const liveServer = createFakeLiveServer();
 
   function requireNetwork<Parameters extends unknown[], Result>(
     handleCall: (...parameters: Parameters) => Result,
@@ -78,6 +81,7 @@ export function createFakeAiEngine(networkMonitor: NetworkMonitor): FakeAiEngine
     holdsJobs: false,
     jobsById,
     voiceprintsById,
+    liveServer,
     getCapabilities: requireNetwork(() => FAKE_CAPABILITIES),
     submitTranscription: requireNetwork(() => {
       const [firstVoiceprint] = voiceprintsById.values();
@@ -107,6 +111,7 @@ export function createFakeAiEngine(networkMonitor: NetworkMonitor): FakeAiEngine
     generateMindMap: createTextGeneration(createFakeMindMap),
     generateOutline: createTextGeneration(createFakeOutline),
     answerQuestion: createTextGeneration(createFakeAnswer),
+    openLiveSession: liveServer.openLiveSession,
   };
   return engine;
 }

@@ -10,6 +10,8 @@ import type { EnrolledVoiceprint } from '@earmark/contract/voiceprints';
 
 import type { FileReader } from '@/platform/file-store';
 
+import type { OpenLiveSession } from './live-session';
+
 export interface UploadOptions {
   signal: AbortSignal;
   /** An earlier upload of the same audio, which is resumed if the server still has it. */
@@ -48,4 +50,5 @@ export interface AiEngine {
   generateMindMap: TextGeneration<MindMapRequest, MindMapResponse>;
   generateOutline: TextGeneration<SourceTranscript, OutlineResponse>;
   answerQuestion: TextGeneration<AskRequest, AskResponse>;
+  openLiveSession: OpenLiveSession;
 }

@@ -17,6 +17,7 @@ import { type ApiConnection, createApiClient, parseResponse } from './api-client
 import { postAudioForm } from './audio-form';
 import { RequestError } from './request-error';
 import { uploadResumably } from './resumable-upload';
+import { openSocketLiveSession } from './socket-live-session';
 
 function isConnectionError(error: unknown): boolean {
   return error instanceof RequestError && ['timeout', 'unreachable'].includes(error.failure.kind);
@@ -85,5 +86,6 @@ export function createHttpAiEngine(connection: ApiConnection): AiEngine {
     generateMindMap: createTextGeneration('/mindmaps', mindMapResponseSchema),
     generateOutline: createTextGeneration('/outlines', outlineResponseSchema),
     answerQuestion: createTextGeneration('/ask', askResponseSchema),
+    openLiveSession: (options) => openSocketLiveSession(connection, options),
   };
 }
