@@ -1,11 +1,16 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { createLiveEngine } from '@earmark/server/ai/live/create-live-engine';
 import { createSpeechEngine } from '@earmark/server/ai/speech/create-speech-engine';
 import type { ServerDependencies } from '@earmark/server/build-server';
 import type { ServerConfiguration } from '@earmark/server/configuration';
 import { createTextEngine, type Engines } from '@earmark/server/engines';
 import { migrateDatabase } from '@earmark/server/database/migrate';
+import {
+  assertFfmpegInstalled,
+  rethrowConnectionError,
+} from '@earmark/server/lifecycle/prepare-process';
 import { createLogger } from '@earmark/server/logger';
 import { type RunningServer, startServer } from '@earmark/server/start-server';
 
@@ -14,6 +19,7 @@ import { createDatabaseIfMissing, DEVELOPMENT_DATABASE_URL } from './databases';
 import { registerDevelopmentRoutes } from './development-routes';
 import { getListeningPort } from './listening-port';
 import { type MailInbox, type ReceivedMail, startMailInbox } from './mail-inbox';
+import { createStandInLiveEngine } from './stand-in-live-engine';
 import { createStandInSpeechEngine } from './stand-in-speech';
 
 const DEVELOPMENT_SETTINGS = {
@@ -49,10 +55,18 @@ async function createEngines(options: DevelopmentServerOptions): Promise<Engines
   const { modelDirectory, languageModel, engines = {} } = options;
   const text = engines.text ?? createTextEngine(languageModel);
   if (modelDirectory === undefined) {
-    return { speech: createStandInSpeechEngine(), ...engines, text };
+    return {
+      speech: createStandInSpeechEngine(),
+      live: createStandInLiveEngine(),
+      ...engines,
+      text,
+    };
   }
-  const speech = engines.speech ?? (await createSpeechEngine({ modelDirectory }));
-  return { speech, text };
+  const [speech, live] = await Promise.all([
+    engines.speech ?? createSpeechEngine({ modelDirectory }),
+    engines.live ?? createLiveEngine({ modelDirectory }),
+  ]);
+  return { speech, text, live };
 }
 
 /** Starts the real server and worker with a local mail inbox, creating and migrating its database. */
@@ -67,7 +81,8 @@ export async function startDevelopmentServer(
     logger = createLogger(options.logLevel ?? 'warn'),
     languageModel,
   } = options;
-  await createDatabaseIfMissing(databaseUrl);
+  assertFfmpegInstalled();
+  await createDatabaseIfMissing(databaseUrl).catch(rethrowConnectionError);
   await migrateDatabase(databaseUrl);
   await mkdir(uploadDirectory, { recursive: true });
 

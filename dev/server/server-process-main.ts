@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 
-import { createBuiltInTextEngine } from '@earmark/server/ai/text-analysis/built-in-engine';
 import { createLogger } from '@earmark/server/logger';
 
 import { startTemporaryServer } from './temporary-server';
@@ -9,7 +8,6 @@ import { startTemporaryServer } from './temporary-server';
 // closes, so that the server never outlives its parent.
 const server = await startTemporaryServer({
   modelDirectory: process.argv[2],
-  engines: { text: createBuiltInTextEngine({ warmThreadCount: 0 }) },
   logger: createLogger('warn', process.stderr),
 });
 console.log(JSON.stringify({ url: server.url }));

@@ -10,7 +10,7 @@ export async function requireSuccess(response: Response): Promise<Response> {
   return response;
 }
 
-function postJson(url: string, body: object): Promise<Response> {
+export function postJson(url: string, body: object): Promise<Response> {
   const headers = { 'content-type': 'application/json' };
   return fetch(url, { method: 'POST', headers, body: JSON.stringify(body) }).then(requireSuccess);
 }

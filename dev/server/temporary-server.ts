@@ -2,6 +2,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { rethrowConnectionError } from '@earmark/server/lifecycle/prepare-process';
+
 import {
   type DevelopmentServer,
   type DevelopmentServerOptions,
@@ -13,7 +15,7 @@ import { cloneTemplateDatabase } from './template-database';
 export async function startTemporaryServer(
   options: DevelopmentServerOptions = {},
 ): Promise<DevelopmentServer> {
-  const database = await cloneTemplateDatabase();
+  const database = await cloneTemplateDatabase().catch(rethrowConnectionError);
   const uploadDirectory = await mkdtemp(join(tmpdir(), 'earmark-uploads-'));
   async function removeStorage(): Promise<void> {
     await database.drop();
@@ -22,9 +24,9 @@ export async function startTemporaryServer(
 
   try {
     const server = await startDevelopmentServer({
-      ...options,
       databaseUrl: database.url,
       uploadDirectory,
+      ...options,
     });
     return { ...server, close: () => server.close().finally(removeStorage) };
   } catch (error) {

@@ -5,8 +5,9 @@ import type { Logger } from 'pino';
 import { accountRoutes } from './account/routes';
 import { answerRoutes } from './answers/routes';
 import type { AuthContext } from './auth/auth-context';
-import { requireAuthentication } from './auth/authenticate';
+import { getRequestToken, requireAuthentication } from './auth/authenticate';
 import { signInRoutes, signOutRoutes } from './auth/routes';
+import { verifySession } from './auth/sessions';
 import type { ServerConfiguration } from './configuration';
 import type { Database } from './database/connection';
 import type { Engines } from './engines';
@@ -15,6 +16,7 @@ import { registerOpenApi } from './http/openapi';
 import { createEnqueueGeneration } from './jobs/enqueue-generation';
 import { jobRoutes } from './jobs/routes';
 import { legalRoutes } from './legal/routes';
+import { liveRoutes } from './live/routes';
 import type { Mailer } from './mail/mailer';
 import { mindMapRoutes } from './mind-maps/routes';
 import { outlineRoutes } from './outlines/routes';
@@ -41,7 +43,10 @@ function getAuthContext({ configuration, database, mailer }: ServerDependencies)
 
 async function registerPublicRoutes(scope: FastifyInstance, dependencies: ServerDependencies) {
   const { configuration, database, engines } = dependencies;
-  const capabilities = { transcriptionLanguages: engines.speech.languages, translationPairs: [] };
+  const capabilities = {
+    transcriptionLanguages: engines.speech.languages,
+    translationPairs: engines.live.translationPairs,
+  };
   await scope.register(statusRoutes, { database, capabilities });
   await scope.register(legalRoutes, {
     operatorName: configuration.operatorName,
@@ -83,5 +88,11 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   await registerOpenApi(server);
   await server.register(registerPublicRoutes, dependencies);
   await server.register(registerUserRoutes, dependencies);
+  // A WebSocket client cannot read an HTTP 401, so this route checks the token after the upgrade.
+  await server.register(liveRoutes, {
+    liveEngine: dependencies.engines.live,
+    authenticateRequest: (request) =>
+      verifySession(getAuthContext(dependencies), getRequestToken(request)),
+  });
   return server;
 }

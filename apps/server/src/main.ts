@@ -1,3 +1,4 @@
+import { createLiveEngine } from './ai/live/create-live-engine';
 import { createSpeechEngine } from './ai/speech/create-speech-engine';
 import { readServerConfiguration } from './configuration';
 import { createTextEngine } from './engines';
@@ -14,7 +15,10 @@ await runEntryPoint(async () => {
   const { modelDirectory, languageModel, logLevel } = configuration;
   const logger = createLogger(logLevel);
   const text = createTextEngine(languageModel);
-  const speech = await createSpeechEngine({ modelDirectory });
-  const server = await startServer({ configuration, logger, engines: { speech, text } });
+  const [speech, live] = await Promise.all([
+    createSpeechEngine({ modelDirectory }),
+    createLiveEngine({ modelDirectory }),
+  ]);
+  const server = await startServer({ configuration, logger, engines: { speech, text, live } });
   registerShutdown(logger, () => server.close());
 });

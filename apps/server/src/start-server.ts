@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import { buildServer, type ServerDependencies } from './build-server';
+import { ConfigurationError } from './configuration';
 import { connectDatabase, type Database } from './database/connection';
 import { startWorker } from './jobs/start-worker';
 import { createSmtpMailer } from './mail/mailer';
@@ -21,7 +22,11 @@ export async function startServer(
   const { pool, database } = connectDatabase(configuration.databaseUrl, logger);
   const mailer = createSmtpMailer(configuration.smtpUrl, configuration.mailFrom);
   const server = await buildServer({ ...options, database, mailer });
-  await server.listen({ host, port });
+  await server.ready();
+  await server.listen({ host, port }).catch((error: unknown) => {
+    const message = `Cannot listen on ${host}:${port} (${String(error)}). Change HOST or PORT.`;
+    throw new ConfigurationError(message, { cause: error });
+  });
   const worker = configuration.runsWorker
     ? startWorker({ pool, database, uploadDirectory, engines, logger })
     : undefined;
@@ -31,7 +36,7 @@ export async function startServer(
     database,
     async close() {
       await Promise.all([server.close(), worker?.stop()]);
-      await Promise.all([engines.speech.close(), engines.text.close()]);
+      await Promise.all([engines.speech.close(), engines.text.close(), engines.live.close()]);
       await pool.end();
     },
   };

@@ -5,6 +5,9 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Client, defaults, Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import { isDatabaseUnavailableError } from './errors';
+
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 20_000;
@@ -34,6 +37,25 @@ function getOperatingSystemUser(): string | undefined {
   }
 }
 
+/**
+ * Drizzle's own pooled transaction leaks its connection if BEGIN fails, and reuses one whose
+ * ROLLBACK timed out. Either would keep the server from recovering after a database outage.
+ */
+function createTransactionRunner(pool: Pool): Database['transaction'] {
+  return async (operation, config) => {
+    const client = await pool.connect();
+    let isConnectionBroken = false;
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(operation, config);
+    } catch (error) {
+      isConnectionBroken = isDatabaseUnavailableError(error);
+      throw error;
+    } finally {
+      client.release(isConnectionBroken);
+    }
+  };
+}
+
 /** Returns a pool that connects on first use and replaces lost connections. */
 export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseConnection {
   const pool = new Pool({
@@ -49,7 +71,10 @@ export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseCo
   };
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return { pool, database: drizzle(pool, { casing: 'snake_case' }) };
+
+  const database = drizzle(pool, DRIZZLE_OPTIONS);
+  database.transaction = createTransactionRunner(pool);
+  return { pool, database };
 }
 
 /** Runs `operation` on a connection of its own, without a query timeout, and then closes it. */

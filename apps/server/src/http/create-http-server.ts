@@ -25,6 +25,8 @@ const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 const MAX_WEBSOCKET_MESSAGE_BYTES = 1024 ** 2;
 const MAX_REQUESTS_PER_MINUTE = 6_000;
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
+const GOING_AWAY_CLOSE_CODE = 1001;
+const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
 interface HttpServerOptions {
   logger: FastifyBaseLogger;
@@ -73,6 +75,17 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
     options: {
       maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES,
       handleProtocols: (protocols) => protocols.has(BEARER_SUBPROTOCOL) && BEARER_SUBPROTOCOL,
+    },
+    // The default handler destroys the socket, which can lose a close frame that is being sent.
+    errorHandler(error, socket, request) {
+      request.log.warn({ err: error }, 'WebSocket error');
+      socket.close(INTERNAL_ERROR_CLOSE_CODE);
+    },
+    async preClose() {
+      for (const socket of server.websocketServer.clients) {
+        socket.close(GOING_AWAY_CLOSE_CODE, 'The server is restarting.');
+      }
+      server.websocketServer.close();
     },
   });
   return server;

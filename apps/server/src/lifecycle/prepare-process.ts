@@ -6,7 +6,7 @@ import { ConfigurationError, type WorkerConfiguration } from '../configuration';
 import { isDatabaseUnavailableError } from '../database/errors';
 import { migrateDatabase } from '../database/migrate';
 
-function assertFfmpegInstalled(): void {
+export function assertFfmpegInstalled(): void {
   for (const program of ['ffmpeg', 'ffprobe']) {
     if (spawnSync(program, ['-version']).status !== 0) {
       throw new ConfigurationError(`${program} is not on PATH. Install the ffmpeg package.`);
@@ -33,17 +33,15 @@ async function prepareUploadDirectory(uploadDirectory: string): Promise<void> {
   }
 }
 
-async function prepareDatabase(databaseUrl: string): Promise<void> {
-  try {
-    await migrateDatabase(databaseUrl);
-  } catch (error) {
-    if (error instanceof Error && isDatabaseUnavailableError(error)) {
-      const reason = error.message || 'connection refused';
-      const message = `Cannot connect to PostgreSQL (${reason}). Start it, or correct DATABASE_URL.`;
-      throw new ConfigurationError(message, { cause: error });
-    }
-    throw error;
+/** Rethrows `error`, as a `ConfigurationError` if PostgreSQL is unreachable or refuses the login. */
+export function rethrowConnectionError(error: unknown): never {
+  if (error instanceof Error && isDatabaseUnavailableError(error)) {
+    // An AggregateError, from a host name with several addresses, has no message.
+    const reason = error.message || 'connection refused';
+    const message = `Cannot connect to PostgreSQL (${reason}). Start it, or correct DATABASE_URL.`;
+    throw new ConfigurationError(message, { cause: error });
   }
+  throw error;
 }
 
 /** Checks what a server or worker needs, and migrates the database. */
@@ -51,5 +49,5 @@ export async function prepareProcess(configuration: WorkerConfiguration): Promis
   assertFfmpegInstalled();
   await assertModelsValid(configuration.modelDirectory);
   await prepareUploadDirectory(configuration.uploadDirectory);
-  await prepareDatabase(configuration.databaseUrl);
+  await migrateDatabase(configuration.databaseUrl).catch(rethrowConnectionError);
 }

@@ -1,0 +1,155 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile, stat } from 'node:fs/promises';
+import { request as createHttpRequest } from 'node:http';
+
+import { MAX_UPLOAD_SIZE_BYTES } from '@earmark/contract/limits';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+
+import {
+  createTusClient,
+  createWavFile,
+  WAIT_OPTIONS,
+  waitForJobStatus,
+} from '../test/audio-requests';
+import { expectApiError } from '../test/expect-error';
+import { startTestServer, type TestAccount, type TestServer } from '../test/test-server';
+import { getUploadPath } from './upload-files';
+
+let testServer: TestServer;
+let account: TestAccount;
+let tusClient: ReturnType<typeof createTusClient>;
+
+beforeAll(async () => {
+  testServer = await startTestServer();
+});
+beforeEach(async () => {
+  account = await testServer.signIn();
+  tusClient = createTusClient(testServer, account);
+});
+afterAll(() => testServer.close());
+
+function getFilePath(id: string): string {
+  return getUploadPath(testServer.uploadDirectory, { id, userId: account.user.id });
+}
+
+function postUploadedTranscript(uploadId: string, recordingId = randomUUID()) {
+  return account.request('POST', '/transcripts', { uploadId, recordingId, language: 'en' });
+}
+
+/** Starts a PATCH of all of `file`, and returns once the server has stored `sentByteCount` of it. */
+async function startPartialRequest(uploadId: string, file: Buffer, sentByteCount: number) {
+  const request = createHttpRequest(`${testServer.url}/uploads/${uploadId}`, {
+    method: 'PATCH',
+    headers: { ...tusClient.getPatchHeaders(0), 'content-length': file.length },
+  });
+  request.on('error', vi.fn());
+  request.write(file.subarray(0, sentByteCount));
+  await vi.waitUntil(
+    async () => (await stat(getFilePath(uploadId))).size === sentByteCount,
+    WAIT_OPTIONS,
+  );
+  return request;
+}
+
+test('returns a Location without scheme or host', async () => {
+  const response = await tusClient.postUpload(100);
+
+  expect(response.headers.get('location')).toMatch(/^\/uploads\/[\da-f-]{36}$/);
+});
+
+test('resumes from the last received byte after the connection drops', async () => {
+  const file = randomBytes(300_000);
+  const uploadId = await tusClient.createUpload(file.length);
+  (await startPartialRequest(uploadId, file, 100_000)).destroy();
+
+  const offset = await tusClient.getOffset(uploadId);
+  await tusClient.appendBytes(uploadId, offset, file.subarray(offset));
+
+  expect(offset).toBe(100_000);
+  expect((await readFile(getFilePath(uploadId))).equals(file)).toBe(true);
+});
+
+test('resumes while the previous connection is still half-open', async () => {
+  const file = randomBytes(300_000);
+  const uploadId = await tusClient.createUpload(file.length);
+  const stalledRequest = await startPartialRequest(uploadId, file, 100_000);
+
+  const offset = await tusClient.getOffset(uploadId);
+  await tusClient.appendBytes(uploadId, offset, file.subarray(offset));
+  stalledRequest.destroy();
+
+  expect((await readFile(getFilePath(uploadId))).equals(file)).toBe(true);
+});
+
+test('answers 409 with the API error body for a wrong offset', async () => {
+  const uploadId = await tusClient.createUpload(100);
+
+  const response = await tusClient.appendBytes(uploadId, 10, Buffer.alloc(10));
+
+  expect(response.status).toBe(409);
+  expect(await response.json()).toMatchObject({ error: { code: 'invalid_request' } });
+});
+
+test('refuses bytes past the declared length', async () => {
+  const uploadId = await tusClient.createUpload(100);
+
+  expect((await tusClient.appendBytes(uploadId, 0, Buffer.alloc(101))).status).toBe(413);
+});
+
+test.each([
+  [0, 'empty_audio'],
+  [MAX_UPLOAD_SIZE_BYTES + 1, 'payload_too_large'],
+  [-1, 'invalid_request'],
+])('refuses a length of %i with %s', async (sizeBytes, code) => {
+  const response = await tusClient.postUpload(sizeBytes);
+
+  expect(await response.json()).toMatchObject({ error: { code } });
+});
+
+test('enforces the storage quota of a user under concurrent requests', async () => {
+  const responses = await Promise.all(
+    Array.from({ length: 6 }, () => tusClient.postUpload(MAX_UPLOAD_SIZE_BYTES)),
+  );
+
+  expect(responses.map(({ status }) => status).toSorted()).toEqual([201, 201, 201, 201, 429, 429]);
+});
+
+test('erases the file of a deleted upload', async () => {
+  const uploadId = await tusClient.uploadFile();
+
+  await account.request('DELETE', `/uploads/${uploadId}`);
+
+  expect(existsSync(getFilePath(uploadId))).toBe(false);
+});
+
+test('transcribes a finished upload', async () => {
+  const response = await postUploadedTranscript(await tusClient.uploadFile(createWavFile(3)));
+
+  const job = await waitForJobStatus(account, response.json().jobId, 'done');
+  expect(job.durationMs).toBe(3_000);
+});
+
+test('keeps an incomplete upload that was submitted too early', async () => {
+  const uploadId = await tusClient.createUpload(100);
+  await tusClient.appendBytes(uploadId, 0, Buffer.alloc(40));
+
+  expectApiError(await postUploadedTranscript(uploadId), 409, 'upload_incomplete');
+  expect(await tusClient.getOffset(uploadId)).toBe(40);
+});
+
+test('returns the finished job when its request is repeated', async () => {
+  const recordingId = randomUUID();
+  const uploadId = await tusClient.uploadFile();
+  const { jobId } = (await postUploadedTranscript(uploadId, recordingId)).json();
+  await waitForJobStatus(account, jobId, 'done');
+
+  expect((await postUploadedTranscript(uploadId, recordingId)).json()).toEqual({ jobId });
+});
+
+test.each([randomUUID(), 'unknown'])(
+  'answers 404 for an unknown uploadId (%#)',
+  async (uploadId) => {
+    expectApiError(await postUploadedTranscript(uploadId), 404, 'not_found');
+  },
+);
