@@ -1,4 +1,5 @@
-/** Opens Files for every external link, because some routes start the microphone when they open. */
-export function redirectSystemPath(): string {
-  return '/';
+/** Opens Files for every link from another app, because some routes start the microphone. */
+export function redirectSystemPath({ path }: { path: string }): string {
+  const isExternalLink = !path.startsWith('/');
+  return isExternalLink ? '/' : path;
 }

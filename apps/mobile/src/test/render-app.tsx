@@ -15,6 +15,8 @@ import { openTestLibrary } from './test-library';
 import { createTestServices } from './test-services';
 
 const routes = createRequireContext(join(__dirname, '../../app'));
+// Loading the app here keeps its first compilation out of the first test's timeout.
+routes.keys().forEach((routeKey) => routes(routeKey));
 
 configure({ asyncUtilTimeout: 10_000 });
 
