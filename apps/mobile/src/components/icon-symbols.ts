@@ -12,7 +12,7 @@ export const ICON_SYMBOLS = {
   agreement: { ios: 'doc.plaintext', material: 'contract' },
   appearance: { ios: 'circle.lefthalf.filled', material: 'contrast' },
   arrowDown: { ios: 'arrow.down', material: 'arrow_downward' },
-  ask: { ios: 'questionmark.bubble', material: 'contact_support' },
+  ask: { ios: 'sparkles', material: 'auto_awesome' },
   back: { ios: 'chevron.left', material: 'arrow_back' },
   batteryEmpty: { ios: 'battery.0', material: 'battery_android_0' },
   batteryFull: { ios: 'battery.100', material: 'battery_android_full' },

@@ -6,27 +6,33 @@ import { showActionSheet } from '@/components/action-sheet-store';
 import { HeaderButton } from '@/components/HeaderButton';
 import { SearchField } from '@/components/SearchField';
 import { TabScreen } from '@/components/TabScreen';
+import { SearchResults } from '@/search/SearchResults';
+import { folders } from '@/storage/schema/recordings';
+import { useLibraryQuery } from '@/storage/use-library-query';
 import { SCREEN_MARGIN } from '@/theme/layout';
 
+import { listFolders } from './folder-rows';
 import { FolderPills } from './FolderPills';
 import { ImportStatus } from './ImportStatus';
 import { RecordControls } from './RecordControls';
 import { RecordingList } from './RecordingList';
 import { SelectionToolbar } from './SelectionToolbar';
 import { useDocumentImport } from './use-document-import';
-import { useFolders } from './use-folders';
 import { useSelection } from './use-selection';
 
 export function FilesScreen() {
-  const { data: folders = [] } = useFolders();
+  const { data: userFolders = [] } = useLibraryQuery({
+    key: ['folders'],
+    tables: [folders],
+    load: listFolders,
+  });
   const [selectedFolderId, setSelectedFolderId] = useState<string | null>(null);
   const [query, setQuery] = useState('');
   const selection = useSelection();
   const documentImport = useDocumentImport();
 
   // The selected folder can have been deleted in the folder manager.
-  const folder = folders.find(({ id }) => id === selectedFolderId);
-  const folderId = folder?.id ?? null;
+  const folderId = userFolders.find(({ id }) => id === selectedFolderId)?.id ?? null;
   const { selectedIds } = selection;
 
   function selectFolder(newFolderId: string | null) {
@@ -84,7 +90,7 @@ export function FilesScreen() {
 
   return (
     <TabScreen
-      title={selectedIds ? `${selectedIds.size} selected` : 'Recordings'}
+      title={selectedIds ? `${selectedIds.size} selected` : 'Files'}
       actions={headerButtons}
       scrollable={false}
       footer={selectedIds && <SelectionToolbar selection={selection} folderId={folderId} />}
@@ -98,16 +104,18 @@ export function FilesScreen() {
         />
       </View>
       <ImportStatus documentImport={documentImport} />
-      {query.trim() === '' && (
+      {query.trim() === '' ? (
         <>
           <FolderPills
-            folders={folders}
+            folders={userFolders}
             selectedFolderId={folderId}
             onSelectFolder={selectFolder}
           />
           <RecordingList folderId={folderId} selection={selection} onImport={startImport} />
           {!selectedIds && <RecordControls folderId={folderId} />}
         </>
+      ) : (
+        <SearchResults query={query} />
       )}
     </TabScreen>
   );

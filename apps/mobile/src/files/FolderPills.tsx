@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 
 import { Pill } from '@/components/Pill';
 import { PillRow } from '@/components/PillRow';
+import type { Folder } from '@/storage/schema/recordings';
 
-import { ALL_RECORDINGS_NAME, type FolderSummary, RECYCLE_BIN_NAME } from './folder-rows';
+import { ALL_RECORDINGS_NAME, RECYCLE_BIN_NAME } from './folder-rows';
 
 interface FolderPillsProps {
-  folders: FolderSummary[];
+  folders: Folder[];
   selectedFolderId: string | null;
   onSelectFolder: (folderId: string | null) => void;
 }

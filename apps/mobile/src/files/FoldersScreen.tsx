@@ -3,18 +3,24 @@ import { useState } from 'react';
 import { showActionSheet } from '@/components/action-sheet-store';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { GroupedRow } from '@/components/GroupedRow';
 import { GroupedSection } from '@/components/GroupedSection';
 import { HeaderButton } from '@/components/HeaderButton';
-import { LoadingState } from '@/components/LoadingState';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { formatCount } from '@/formatting/format-quantity';
+import { folders, recordings } from '@/storage/schema/recordings';
 import { useLibrary } from '@/storage/use-library';
+import { useLibraryQuery } from '@/storage/use-library-query';
 
-import { createFolder, deleteFolder, type FolderSummary, renameFolder } from './folder-rows';
+import {
+  createFolder,
+  deleteFolder,
+  type FolderSummary,
+  listFolderSummaries,
+  renameFolder,
+} from './folder-rows';
 import { FolderNameDialog } from './FolderNameDialog';
-import { useFolders } from './use-folders';
 
 type OpenDialog = { kind: 'create' } | { kind: 'rename' | 'delete'; folder: FolderSummary };
 
@@ -26,7 +32,11 @@ function formatDeletionMessage({ recordingCount }: FolderSummary): string {
 
 export function FoldersScreen() {
   const { database } = useLibrary();
-  const { data: folders, isPending, isError, refetch } = useFolders();
+  const summaries = useLibraryQuery({
+    key: ['folderSummaries'],
+    tables: [folders, recordings],
+    load: listFolderSummaries,
+  });
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
 
   const openCreateDialog = () => setDialog({ kind: 'create' });
@@ -55,11 +65,8 @@ export function FoldersScreen() {
         <HeaderButton icon="folderAdd" accessibilityLabel="New folder" onPress={openCreateDialog} />
       }
     >
-      {isPending && <LoadingState />}
-      {isError && (
-        <ErrorState message="Your folders couldn't be loaded." onRetry={() => void refetch()} />
-      )}
-      {folders?.length === 0 && (
+      {!summaries.data && <QueryFallback query={summaries} />}
+      {summaries.data?.length === 0 && (
         <EmptyState
           icon="folder"
           title="No folders yet"
@@ -67,9 +74,9 @@ export function FoldersScreen() {
           action={{ title: 'Create a folder', onPress: openCreateDialog }}
         />
       )}
-      {folders && folders.length > 0 && (
+      {summaries.data && summaries.data.length > 0 && (
         <GroupedSection footer="Tap a folder to rename or delete it. Deleting a folder keeps its recordings in All.">
-          {folders.map((folder) => (
+          {summaries.data.map((folder) => (
             <GroupedRow
               key={folder.id}
               icon="folder"

@@ -3,8 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
+import { QueryFallback } from '@/components/QueryFallback';
 import type { Database } from '@/storage/database';
 import { type Recording, recordings } from '@/storage/schema/recordings';
 import { useLibraryQuery } from '@/storage/use-library-query';
@@ -33,16 +32,13 @@ export function PagedRecordingList({
 }: PagedRecordingListProps) {
   const paddingBottom = useSafeAreaInsets().bottom + bottomPadding;
   const [rowCount, setRowCount] = useState(FIRST_PAGE_ROW_COUNT);
-  const {
-    data: rows,
-    isError,
-    refetch,
-  } = useLibraryQuery({
+  const query = useLibraryQuery({
     key: [...queryKey, rowCount],
     tables: [recordings],
     load: (database) => loadRows(database, rowCount),
     keepsPreviousData: true,
   });
+  const rows = query.data;
 
   function loadMoreRows() {
     if (rows?.length === rowCount) {
@@ -51,14 +47,11 @@ export function PagedRecordingList({
     }
   }
 
-  if (isError) {
-    return (
-      <ErrorState message="Your recordings couldn't be loaded." onRetry={() => void refetch()} />
-    );
-  }
   if (!rows || rows.length === 0) {
     return (
-      <View style={[styles.fill, { paddingBottom }]}>{rows ? emptyState : <LoadingState />}</View>
+      <View style={[styles.fill, { paddingBottom }]}>
+        {rows ? emptyState : <QueryFallback query={query} />}
+      </View>
     );
   }
   return (

@@ -9,7 +9,7 @@ import { formatDuration } from '@/formatting/format-duration';
 import type { Recording } from '@/storage/schema/recordings';
 
 const SOURCES: Record<Recording['source'], { icon: IconName; label: string }> = {
-  phone: { icon: 'phone', label: 'From this phone' },
+  phone: { icon: 'microphone', label: 'From this phone' },
   device: { icon: 'device', label: 'From a recording device' },
   voiceNote: { icon: 'voiceNote', label: 'From a voice note' },
   translation: { icon: 'translate', label: 'From a live translation' },

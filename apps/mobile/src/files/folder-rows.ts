@@ -1,6 +1,6 @@
 import { MAX_FOLDER_NAME_LENGTH } from '@earmark/contract/limits';
 import { createNameSchema } from '@earmark/contract/text-fields';
-import { and, count, eq } from 'drizzle-orm';
+import { count, eq } from 'drizzle-orm';
 
 import { UserFacingError } from '@/platform/user-facing-error';
 import type { Database } from '@/storage/database';
@@ -12,11 +12,7 @@ export const RECYCLE_BIN_NAME = 'Recycle bin';
 
 export const folderNameSchema = createNameSchema('Enter a folder name.', MAX_FOLDER_NAME_LENGTH);
 
-export interface FolderSummary {
-  id: string;
-  name: string;
-  recordingCount: number;
-}
+export type FolderSummary = Folder & { recordingCount: number };
 
 function getNameKey(name: string): string {
   return name.toLowerCase();
@@ -68,13 +64,21 @@ export async function getFolder(
 }
 
 /** Returns the folders in the alphabetical order of the user's locale. */
-export async function listFolders(database: Database): Promise<FolderSummary[]> {
-  const summaries = await database
-    .select({ id: folders.id, name: folders.name, recordingCount: count(recordings.id) })
-    .from(folders)
-    .leftJoin(recordings, and(eq(recordings.folderId, folders.id), IS_LISTED_RECORDING))
-    .groupBy(folders.id);
-  return summaries.sort((left, right) =>
-    left.name.localeCompare(right.name, undefined, { numeric: true }),
-  );
+export async function listFolders(database: Database): Promise<Folder[]> {
+  const rows = await database.select().from(folders);
+  const collator = new Intl.Collator(undefined, { numeric: true });
+  return rows.sort((left, right) => collator.compare(left.name, right.name));
+}
+
+export async function listFolderSummaries(database: Database): Promise<FolderSummary[]> {
+  const countRows = await database
+    .select({ folderId: recordings.folderId, recordingCount: count() })
+    .from(recordings)
+    .where(IS_LISTED_RECORDING)
+    .groupBy(recordings.folderId);
+  const countsByFolderId = new Map(countRows.map((row) => [row.folderId, row.recordingCount]));
+  return (await listFolders(database)).map((folder) => ({
+    ...folder,
+    recordingCount: countsByFolderId.get(folder.id) ?? 0,
+  }));
 }

@@ -80,12 +80,13 @@ export async function probeAudioFile(
   path: string,
 ): Promise<AudioFileInfo | null> {
   const format = await runWithOpenFile(fileStore.openReader(path), readFormat);
-  if (!format?.hasAudio || format.container === undefined || format.codec === undefined) {
+  if (!format?.hasAudio || format.container === undefined) {
     return null;
   }
   return {
     extension: getExtension(format.container),
-    codec: format.codec,
+    // A WAV file whose recorder lost power declares no chunks, but the server can decode it.
+    codec: format.codec ?? 'unknown',
     durationSec: format.duration ?? 0,
   };
 }

@@ -62,11 +62,9 @@ async function purgeBatch(
   library: Library,
   batch: Pick<Recording, 'id' | 'filePath'>[],
 ): Promise<void> {
-  for (const { id, filePath } of batch) {
-    await library.fileStore.deleteFile(filePath);
-    await deleteSpeakerSampleFiles(library, id);
-  }
   const recordingIds = batch.map(({ id }) => id);
+  await Promise.all(batch.map(({ filePath }) => library.fileStore.deleteFile(filePath)));
+  await Promise.all(recordingIds.map((id) => deleteSpeakerSampleFiles(library, id)));
   await library.database.transaction(async (transaction) => {
     await deleteAnswersQuoting(transaction, recordingIds);
     await transaction.delete(recordings).where(matchRecordingIds(recordingIds));
