@@ -5,6 +5,7 @@ import type { Database } from '../database/connection';
 import { workerHeartbeats } from '../database/schema';
 import { getDatabaseTime } from '../database/time';
 import { type PeriodicTask, startPeriodicTask } from './periodic-task';
+import { addQueueEntry } from './queues';
 
 const HEARTBEAT_INTERVAL_MS = 2_000;
 const HEARTBEAT_TIMEOUT_SEC = 12;
@@ -18,17 +19,29 @@ async function saveHeartbeats(database: Database, workerPoolIds: string[]): Prom
 }
 
 /** graphile-worker itself would keep the queue entries of a killed worker locked for four hours. */
-async function unlockDeadWorkers(database: Database): Promise<void> {
-  await database.delete(workerHeartbeats).where(lte(workerHeartbeats.expiresAt, getDatabaseTime()));
-  await database.execute(sql`
-    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
-    from graphile_worker.jobs
+async function requeueAbandonedJobs(transaction: Database): Promise<void> {
+  // Without the lock, two live workers could each requeue the same job.
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('earmark_job_recovery'))`);
+  await transaction
+    .delete(workerHeartbeats)
+    .where(lte(workerHeartbeats.expiresAt, getDatabaseTime()));
+  const { rows } = await transaction.execute<{ key: string | null; locked_by: string }>(sql`
+    select key, locked_by from graphile_worker.jobs
     where locked_at <= ${getDatabaseTime(-HEARTBEAT_TIMEOUT_SEC)}
-      and locked_by not in (select ${workerHeartbeats.workerPoolId} from ${workerHeartbeats})
-    having count(*) > 0`);
+      and locked_by not in (select ${workerHeartbeats.workerPoolId} from ${workerHeartbeats})`);
+
+  for (const { key: jobId, locked_by: workerPoolId } of rows) {
+    await transaction.execute(
+      sql`select graphile_worker.force_unlock_workers(array[${workerPoolId}])`,
+    );
+    // An entry has no key if its worker requeued the job before it died.
+    if (jobId !== null) {
+      await addQueueEntry(transaction, { jobId, queueName: 'retry' });
+    }
+  }
 }
 
-/** Reports this process's worker pools as alive, and frees the jobs of pools that went silent. */
+/** Reports this process's worker pools as alive, and requeues the jobs of silent pools. */
 export function startHeartbeat(
   database: Database,
   workerPoolIds: string[],
@@ -42,7 +55,7 @@ export function startHeartbeat(
       consecutiveSuccessCount += 1;
       // A database outage expires every heartbeat; live workers get two intervals to renew theirs.
       if (consecutiveSuccessCount > 2) {
-        await unlockDeadWorkers(database);
+        await database.transaction(requeueAbandonedJobs);
       }
     },
     onError(error) {

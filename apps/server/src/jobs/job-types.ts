@@ -3,7 +3,7 @@ import type { TranscriptionResult } from '@earmark/contract/transcripts';
 
 import type { TextTask } from '../ai/text-analysis/text-task';
 
-export type QueueName = 'short_audio' | 'medium_audio' | 'long_audio' | 'text_generation';
+export type QueueName = 'short_audio' | 'medium_audio' | 'long_audio' | 'text_generation' | 'retry';
 
 export interface TranscriptionInput {
   kind: 'transcription';

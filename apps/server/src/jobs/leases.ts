@@ -90,11 +90,7 @@ export async function requeueJob(
       .set({ status: 'queued', progressPercent: 0, leaseId: null, attemptCount })
       .where(matchLease(lease));
     if (rowCount === 1) {
-      await addQueueEntry(transaction, {
-        jobId: lease.jobId,
-        queueName: lease.queueName,
-        delaySec,
-      });
+      await addQueueEntry(transaction, { jobId: lease.jobId, queueName: 'retry', delaySec });
     }
   });
 }

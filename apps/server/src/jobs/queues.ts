@@ -9,13 +9,15 @@ const MAX_MEDIUM_AUDIO_SEC = 90 * 60;
 
 /**
  * The jobs that one worker process runs at once from each queue. Each queue has its own slots, so
- * a recording waits only for recordings of a similar duration.
+ * a recording waits only for recordings of a similar duration, and an interrupted job does not
+ * wait for the job that took its slot.
  */
 export const QUEUE_CONCURRENCY: Record<QueueName, number> = {
   short_audio: 4,
   medium_audio: 1,
   long_audio: 1,
   text_generation: 2,
+  retry: 6,
 };
 
 interface QueueEntry {
@@ -33,7 +35,7 @@ export function selectAudioQueue(durationSec: number): QueueName {
   return durationSec <= MAX_MEDIUM_AUDIO_SEC ? 'medium_audio' : 'long_audio';
 }
 
-/** Adds a graphile-worker task that runs the job. It commits or rolls back with `transaction`. */
+/** Adds a graphile-worker task that runs the job, replacing the job's waiting task if it has one. */
 export async function addQueueEntry(
   transaction: Database,
   { jobId, queueName, priority = 0, delaySec = 0 }: QueueEntry,
@@ -42,6 +44,7 @@ export async function addQueueEntry(
     select graphile_worker.add_job(
       ${queueName},
       payload => ${JSON.stringify({ jobId })}::json,
+      job_key => ${jobId},
       priority => ${priority},
       run_at => ${getDatabaseTime(delaySec)}
     )`);

@@ -77,16 +77,18 @@ test('requeues a running job on shutdown without counting the attempt', async ()
   expect(await testServer.database.select().from(jobs)).toMatchObject([{ attemptCount: 1 }]);
 });
 
-test('restarts the job of a killed worker within 30 s', async () => {
+test('restarts the job of a killed worker within 30 s, although its queue is busy', async () => {
   const stalledWorker = fork(
     new URL('./test/stalled-worker.ts', import.meta.url),
     [testServer.databaseUrl, testServer.uploadDirectory],
     { execArgv: ['--import', 'tsx'] },
   );
   onTestFinished(() => void stalledWorker.kill('SIGKILL'));
-  const jobId = await submitJob(account);
+  const jobId = await submitJob(account, {}, FIVE_HOUR_FILE);
   await waitForJobStatus(account, jobId, 'processing');
+  await submitJob(account, {}, FIVE_HOUR_FILE);
   startTestWorker(testServer, speech);
+  await speech.takeCall();
 
   stalledWorker.kill('SIGKILL');
   (await speech.takeCall()).resolve(TRANSCRIPTION_RESULT);
