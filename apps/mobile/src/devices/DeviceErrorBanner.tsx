@@ -1,15 +1,11 @@
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/error-messages';
 import { Banner } from '@/components/Banner';
 import { showErrorToast } from '@/components/toast-store';
 import { LocalNetworkDeniedError } from '@/platform/local-network';
+import { useServices } from '@/platform/services';
 import { SCREEN_MARGIN } from '@/theme/layout';
-
-const OPEN_SETTINGS_ACTION = {
-  title: 'Open Settings',
-  onPress: () => void Linking.openSettings().catch(showErrorToast),
-};
 
 interface DeviceErrorBannerProps {
   error: unknown;
@@ -17,12 +13,17 @@ interface DeviceErrorBannerProps {
 }
 
 export function DeviceErrorBanner({ error, onRetry }: DeviceErrorBannerProps) {
+  const { permissions } = useServices();
+  const settingsAction = {
+    title: 'Open Settings',
+    onPress: () => void permissions.openSettings().catch(showErrorToast),
+  };
   const retryAction = onRetry && { title: 'Try again', onPress: onRetry };
   return (
     <Banner
       tone="warning"
       message={getErrorMessage(error)}
-      action={error instanceof LocalNetworkDeniedError ? OPEN_SETTINGS_ACTION : retryAction}
+      action={error instanceof LocalNetworkDeniedError ? settingsAction : retryAction}
       style={styles.banner}
     />
   );
