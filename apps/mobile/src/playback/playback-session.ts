@@ -71,7 +71,7 @@ export async function openPlaybackSession(
     .catch((error: unknown) => {
       throw createPlaybackError(error);
     });
-  const durationMs = recording.durationSec * 1000 || track.durationMs;
+  const durationMs = Math.round(recording.durationSec * 1000 || track.durationMs);
 
   async function seekTo(targetMs: number) {
     const positionMs = Math.round(Math.max(0, Math.min(targetMs, durationMs || Infinity)));
@@ -91,6 +91,9 @@ export async function openPlaybackSession(
     seekTo,
     setRate: (rate) => track.setRate(rate),
     async play() {
+      if (durationMs > 0 && store.getState().positionMs >= durationMs) {
+        await seekTo(0);
+      }
       await track.play();
       store.setState({ isPlaying: true });
     },
