@@ -7,6 +7,7 @@ import { GroupedSection } from '@/components/GroupedSection';
 import { NameDialog } from '@/components/NameDialog';
 import { useIsOnline } from '@/platform/services';
 import { UserFacingError } from '@/platform/user-facing-error';
+import { useRecorderState } from '@/recording/use-recorder';
 
 import { useAccount, useSessionManager } from './use-session';
 
@@ -20,11 +21,15 @@ export function SessionSection() {
   const account = useAccount();
   const sessionManager = useSessionManager();
   const isOnline = useIsOnline();
+  const isRecording = useRecorderState(({ status }) => status !== 'idle');
   const [openDialog, setOpenDialog] = useState<'signOut' | 'deletion' | null>(null);
 
   async function deleteAccount() {
     if (!isOnline) {
       throw new UserFacingError("You're offline, so nothing was deleted. Connect and try again.");
+    }
+    if (isRecording) {
+      throw new UserFacingError('Stop the recording in progress first.');
     }
     await sessionManager.deleteAccount(account);
   }
@@ -48,7 +53,11 @@ export function SessionSection() {
       {openDialog === 'signOut' && (
         <ConfirmDialog
           title="Sign out?"
-          message="Your recordings stay on this phone and come back when you sign in again."
+          message={
+            isRecording
+              ? 'The recording in progress will stop and be saved on this phone.'
+              : 'Your recordings stay on this phone and come back when you sign in again.'
+          }
           confirmTitle="Sign out"
           destructive
           onConfirm={() => sessionManager.signOut(account)}

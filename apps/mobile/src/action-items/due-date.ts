@@ -1,4 +1,4 @@
-import { parseDate } from 'chrono-node/en';
+import { parseDate } from 'chrono-node';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
