@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
@@ -7,6 +8,7 @@ import { addTestRecording } from '@/test/test-library';
 import { requestTranscription } from '@/transcript/request-transcription';
 
 import { createFolder } from './folder-rows';
+import { FIRST_PAGE_ROW_COUNT } from './recording-list';
 import { RecordingRow } from './RecordingRow';
 import { generateTone } from './test/audio-files';
 
@@ -31,7 +33,7 @@ async function pressControls(...names: string[]) {
 }
 
 function waitUntilAbsent(text: string) {
-  return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 describe('recording actions', () => {
@@ -248,6 +250,17 @@ describe('list rendering', () => {
 
     expect(screen.getByRole('button', { name: /0:03. Show recorder/ })).toBeOnTheScreen();
     expect(renderCount).toBe(0);
+  });
+
+  test('loads further rows at the end of the first page', async () => {
+    await renderWithRecordings(Array.from({ length: 70 }, () => ({ title: 'Standup' })));
+    await screen.findAllByText('Standup');
+    const list = screen.UNSAFE_getByType(FlashList.type);
+    expect(list.props.data).toHaveLength(FIRST_PAGE_ROW_COUNT);
+
+    fireEvent(list, 'endReached');
+
+    await waitFor(() => expect(list.props.data).toHaveLength(70));
   });
 
   test('a queued transcription shows that it is waiting for network', async () => {

@@ -75,7 +75,7 @@ export function FoldersScreen() {
         />
       )}
       {summaries.data && summaries.data.length > 0 && (
-        <GroupedSection footer="Tap a folder to rename or delete it. Deleting a folder keeps its recordings in All.">
+        <GroupedSection footer="Tap a folder to rename or delete it. Its recordings are always kept.">
           {summaries.data.map((folder) => (
             <GroupedRow
               key={folder.id}

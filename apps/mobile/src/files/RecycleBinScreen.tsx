@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { showActionSheet } from '@/components/action-sheet-store';
@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { HeaderButton } from '@/components/HeaderButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { showErrorToast, showToast } from '@/components/toast-store';
+import { hideToast, showErrorToast, showToast } from '@/components/toast-store';
 import { formatCount } from '@/formatting/format-quantity';
 import { type Recording, recordings } from '@/storage/schema/recordings';
 import { useLibrary } from '@/storage/use-library';
@@ -38,6 +38,9 @@ export function RecycleBinScreen() {
     tables: [recordings],
     load: countDeletedRecordings,
   });
+
+  // A deletion's Undo must not remain on offer once its recordings can be purged.
+  useEffect(hideToast, []);
 
   async function restoreRecording(recording: Recording) {
     await restoreRecordings(library.database, [recording.id]);
