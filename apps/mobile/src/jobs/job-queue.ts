@@ -13,10 +13,12 @@ import type { JobActivity, JobHandlers } from './job-handler';
 import { listJobs } from './job-rows';
 import { selectStartableJobs } from './job-selection';
 import type { QueueState } from './job-state';
-import { createRunConditions } from './run-conditions';
+import { createRunConditions, waitForConditionChange } from './run-conditions';
 import { runJob } from './run-job';
 import { releaseServerResources } from './server-resources';
 import { updateJobStatus } from './update-job-status';
+
+const STORAGE_RETRY_DELAY_MS = 30_000;
 
 interface JobQueueOptions {
   library: Library;
@@ -36,10 +38,6 @@ export interface JobQueue {
   cancelJob: (jobId: string) => Promise<void>;
 }
 
-function logQueueError(error: unknown): void {
-  console.warn('The job queue could not access the library', error);
-}
-
 export function createJobQueue(options: JobQueueOptions): JobQueue {
   const { library, aiEngine, networkMonitor, handlers } = options;
   const { database } = library;
@@ -54,6 +52,13 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
   const releaseMutex = new Mutex();
   let unsubscribeFunctions: (() => void)[] = [];
   let isStarted = false;
+
+  function logQueueError(error: unknown) {
+    // Deleting the account closes the library while a stopped queue's requests are still settling.
+    if (isStarted) {
+      console.warn('The job queue could not access the library', error);
+    }
+  }
 
   function cancelJob(jobId: string) {
     return updateJobStatus(database, handlers, jobId, { status: 'cancelled' });
@@ -73,18 +78,22 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
     const abortController = new AbortController();
     abortControllers.set(job, abortController);
     storeActivity(job, { phase: handlers[job.kind]?.initialPhase ?? 'processing' });
-    await runJob(job, {
-      ...options,
-      conditions,
-      signal: abortController.signal,
-      onActivityChange: (activity) => storeActivity(job, activity),
-      onUnauthorized: stop,
-    });
-    // A scheduling pass that read this job before it ended would otherwise start it again.
-    await schedulingMutex.runExclusive(async () => {
-      abortControllers.delete(job);
-      await scheduleJobs(job);
-    });
+    const { signal } = abortController;
+    const onActivityChange = (activity: JobActivity) => storeActivity(job, activity);
+    try {
+      await runJob(job, { ...options, conditions, signal, onActivityChange, onUnauthorized: stop });
+    } catch (error) {
+      // A failure that cannot be stored, as on a full disk, leaves the job pending.
+      logQueueError(error);
+      onActivityChange({ phase: 'retrying' });
+      await waitForConditionChange(conditions, signal, STORAGE_RETRY_DELAY_MS);
+    } finally {
+      // A scheduling pass that read this job before it ended would otherwise start it again.
+      await schedulingMutex.runExclusive(async () => {
+        abortControllers.delete(job);
+        await scheduleJobs(job);
+      });
+    }
   }
 
   async function scheduleJobs(endedJob?: Job) {

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { HeaderButton } from '@/components/HeaderButton';
 import { listBookmarkPositionsMs } from '@/playback/playback-queries';
+import type { PlaybackState } from '@/playback/playback-state';
 import { useIsPlaying, usePlaybackPosition, usePlayer } from '@/playback/use-player';
 import { bookmarks, type Recording } from '@/storage/schema/recordings';
 import { useLibraryQuery } from '@/storage/use-library-query';
@@ -16,6 +17,8 @@ import { collectSpeakers } from './speakers';
 
 /** A player reports a position slightly before the one that it was asked to seek to. */
 const SEEK_TOLERANCE_MS = 50;
+/** Exceeds the change in the position report that can follow a pause. */
+const MIN_SEEK_DISTANCE_MS = 2_000;
 /** Leaves the end of the previous segment visible above the current one. */
 const CURRENT_SEGMENT_VIEW_POSITION = 0.2;
 
@@ -37,6 +40,12 @@ interface SegmentListProps {
 
 /** What the list keeps in view: the playing segment, the segment at an index, or nothing. */
 type ScrollTarget = 'playback' | number | null;
+
+/** Returns whether a paused player has started or seeked, which only the user causes. */
+function hasPlaybackMoved(state: PlaybackState, previousState: PlaybackState): boolean {
+  const hasSeeked = Math.abs(state.positionMs - previousState.positionMs) >= MIN_SEEK_DISTANCE_MS;
+  return !previousState.isPlaying && (state.isPlaying || hasSeeked);
+}
 
 function useBookmarkedIndexes(recordingId: string, segments: TranscriptSegment[]): Set<number> {
   const { data: positionsMs } = useLibraryQuery({
@@ -79,7 +88,7 @@ export function SegmentList({
   useEffect(
     () =>
       player.store.subscribe((state, previousState) => {
-        if (state.isPlaying && !previousState.isPlaying) {
+        if (hasPlaybackMoved(state, previousState)) {
           setScrollTarget('playback');
         }
       }),

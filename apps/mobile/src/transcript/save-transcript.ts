@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 
 import { enqueueJob } from '@/jobs/job-rows';
+import { createId } from '@/storage/create-id';
 import type { Database } from '@/storage/database';
-import { insertRows } from '@/storage/insert-rows';
 import { recordings } from '@/storage/schema/recordings';
 import { segments, speakerSamples } from '@/storage/schema/transcripts';
 
-import { getSegmentSearchText, incrementTranscriptVersion } from './segment-rows';
+import { getSegmentSearchText, incrementTranscriptVersion, insertSegments } from './segment-rows';
 
 export type NewSegment = Pick<
   typeof segments.$inferInsert,
@@ -27,16 +27,23 @@ export async function saveTranscript(
   const rows = [...transcript.segments]
     .sort((left, right) => left.startMs - right.startMs)
     .map((segment, position) => ({
-      ...segment,
+      id: createId(),
       recordingId,
       position,
+      startMs: segment.startMs,
+      endMs: segment.endMs,
+      speakerLabel: segment.speakerLabel,
+      voiceprintId: segment.voiceprintId ?? null,
+      text: segment.text,
+      translatedText: segment.translatedText ?? null,
+      edited: false,
       searchText: getSegmentSearchText(segment),
     }));
 
   await database.transaction(async (transaction) => {
     await transaction.delete(segments).where(eq(segments.recordingId, recordingId));
     await transaction.delete(speakerSamples).where(eq(speakerSamples.recordingId, recordingId));
-    await insertRows(transaction, segments, rows);
+    await insertSegments(transaction, rows);
     await transaction
       .update(recordings)
       .set({ transcriptStatus: 'done', language: transcript.language })

@@ -15,6 +15,17 @@ export function getSegmentSearchText(segment: {
   return foldSearchText(translatedText ? `${text}\n${translatedText}` : text);
 }
 
+/**
+ * Inserts any number of segments. They travel as one JSON parameter, because building a statement
+ * with a parameter for each value blocks the JavaScript thread several times as long.
+ */
+export async function insertSegments(database: Database, rows: Segment[]): Promise<void> {
+  const values = Object.keys(getTableColumns(segments)).map((key) => sql`value ->> ${key}`);
+  await database
+    .insert(segments)
+    .select(sql`select ${sql.join(values, sql`, `)} from json_each(${JSON.stringify(rows)})`);
+}
+
 /** Returns a recording's segments in spoken order. */
 export async function listSegments(
   database: Database,

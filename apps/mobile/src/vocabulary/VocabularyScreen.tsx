@@ -2,15 +2,13 @@ import { MAX_VOCABULARY_TERM_COUNT } from '@earmark/contract/limits';
 import { vocabularyTermSchema } from '@earmark/contract/vocabulary';
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/error-messages';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { GroupedRow } from '@/components/GroupedRow';
 import { GroupedSection } from '@/components/GroupedSection';
 import { HeaderButton } from '@/components/HeaderButton';
 import { IconButton } from '@/components/IconButton';
-import { LoadingState } from '@/components/LoadingState';
 import { NameDialog } from '@/components/NameDialog';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { showErrorToast, showToast } from '@/components/toast-store';
 import { vocabularyTerms } from '@/storage/schema/vocabulary';
@@ -22,16 +20,12 @@ import { deleteVocabularyTerm, listVocabularyTerms, saveVocabularyTerm } from '.
 export function VocabularyScreen() {
   const { database } = useLibrary();
   const [dialog, setDialog] = useState<{ editedTerm?: string } | null>(null);
-  const {
-    data: terms,
-    error,
-    isPending,
-    refetch,
-  } = useLibraryQuery({
+  const query = useLibraryQuery({
     key: ['vocabularyTerms'],
     tables: [vocabularyTerms],
     load: listVocabularyTerms,
   });
+  const terms = query.data;
 
   async function removeTerm(term: string) {
     await deleteVocabularyTerm(database, term);
@@ -49,8 +43,7 @@ export function VocabularyScreen() {
         <HeaderButton icon="add" accessibilityLabel="Add term" onPress={() => setDialog({})} />
       }
     >
-      {isPending && <LoadingState />}
-      {error && <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />}
+      {!terms && <QueryFallback query={query} />}
       {terms?.length === 0 && (
         <EmptyState
           icon="vocabulary"

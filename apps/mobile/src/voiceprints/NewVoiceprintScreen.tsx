@@ -102,9 +102,9 @@ function SampleControls({
         {formatDuration(durationMs)}
       </Text>
       <Text aria-live="polite" variant="subtitle" color="secondaryText" style={styles.hint}>
-        {isIdle
-          ? `Record ${MIN_VOICEPRINT_SAMPLE_SEC} to ${MAX_VOICEPRINT_SAMPLE_SEC} seconds`
-          : recordingHint}
+        {status === 'recording'
+          ? recordingHint
+          : `Record ${MIN_VOICEPRINT_SAMPLE_SEC} to ${MAX_VOICEPRINT_SAMPLE_SEC} seconds`}
       </Text>
       {isIdle ? (
         <RecordButton

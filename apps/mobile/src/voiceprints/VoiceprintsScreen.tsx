@@ -3,13 +3,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '@/api/error-messages';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { GroupedSection } from '@/components/GroupedSection';
 import { HeaderButton } from '@/components/HeaderButton';
-import { LoadingState } from '@/components/LoadingState';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/toast-store';
 import { JobStatus } from '@/jobs/JobStatus';
@@ -53,10 +51,7 @@ export function VoiceprintsScreen() {
       {syncState?.phase === 'failed' && (
         <JobStatus state={syncState} processingLabel="Updating" style={styles.status} />
       )}
-      {query.isPending && <LoadingState />}
-      {query.error && (
-        <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
-      )}
+      {!query.data && <QueryFallback query={query} />}
       {query.isSuccess && voiceprintCount === 0 && (
         <EmptyState
           icon="voiceprint"
