@@ -1,71 +1,38 @@
-import { LIVE_SAMPLE_RATE_HZ } from '@earmark/contract/limits';
+import { createWavHeader } from '@/live/live-audio-files';
+import { startLiveCapture } from '@/live/live-capture';
+import type { AudioCapture } from '@/platform/audio-capture';
+import { PCM_BUFFER_MS } from '@/platform/pcm-recorder';
 
-import type { AudioCapture, CaptureStatus } from '@/platform/audio-capture';
+import { browserFileStore, writeBrowserFile } from './browser-file-store';
+import { browserPcmRecorder } from './browser-pcm-recorder';
 
-import { writeBrowserFile } from './browser-file-store';
-import { openBrowserMicrophone } from './browser-microphone';
+const BUFFERS_PER_WRITE = 1000 / PCM_BUFFER_MS;
 
-export const BROWSER_CAPTURE_FILE_NAME = 'capture.wav';
+/** Captures to WAV, because Chromium on Linux has no AAC encoder. Stores the file every second. */
+export const browserAudioCapture: AudioCapture = {
+  async startCapture(options) {
+    const path = `${options.outputDirectory}/capture.wav`;
+    const pendingBuffers: Uint8Array<ArrayBuffer>[] = [];
+    let samples = new Blob();
 
-const CHUNKS_PER_WRITE = 10;
-const BYTES_PER_SAMPLE = 2;
+    function writeWavFile(): Promise<void> {
+      samples = new Blob([samples, ...pendingBuffers.splice(0)]);
+      return writeBrowserFile(path, new Blob([createWavHeader(samples.size).slice(), samples]));
+    }
 
-function buildWavBlob(chunks: Blob[]): Blob {
-  const samples = new Blob(chunks);
-  return new Blob([
-    'RIFF',
-    Uint32Array.of(36 + samples.size),
-    'WAVEfmt ',
-    Uint32Array.of(16), // Format chunk size
-    Uint16Array.of(1, 1), // PCM, mono
-    Uint32Array.of(LIVE_SAMPLE_RATE_HZ, LIVE_SAMPLE_RATE_HZ * BYTES_PER_SAMPLE),
-    Uint16Array.of(BYTES_PER_SAMPLE, 8 * BYTES_PER_SAMPLE),
-    'data',
-    Uint32Array.of(samples.size),
-    samples,
-  ]);
-}
-
-/** Captures to WAV, because Chromium has no AAC encoder on Linux. The file is stored every second. */
-export function createBrowserAudioCapture(
-  onSamples?: (samples: Float32Array) => void,
-): AudioCapture {
-  return {
-    async startCapture({ outputDirectory, registerOutput, onProgress }) {
-      const path = `${outputDirectory}/${BROWSER_CAPTURE_FILE_NAME}`;
-      const chunks: Blob[] = [];
-      let status: CaptureStatus = 'recording';
-      let durationMs = 0;
-
-      function appendSamples(samples: Float32Array): void {
-        if (status !== 'recording') {
-          return;
-        }
-        const clippedSamples = samples.map((sample) => Math.max(-1, Math.min(1, sample)));
-        chunks.push(new Blob([Int16Array.from(clippedSamples, (sample) => sample * 0x7fff)]));
-        durationMs += (samples.length * 1000) / LIVE_SAMPLE_RATE_HZ;
-        if (chunks.length % CHUNKS_PER_WRITE === 0) {
-          void writeBrowserFile(path, buildWavBlob(chunks));
-        }
-        onSamples?.(clippedSamples);
-        onProgress({ status, durationMs, amplitude: Math.max(...clippedSamples.map(Math.abs)) });
-      }
-
-      async function setStatus(newStatus: CaptureStatus): Promise<void> {
-        status = newStatus;
-        onProgress({ status, durationMs, amplitude: 0 });
-      }
-
-      await registerOutput(path);
-      const closeMicrophone = await openBrowserMicrophone(LIVE_SAMPLE_RATE_HZ, appendSamples);
-      return {
-        pause: () => setStatus('paused'),
-        resume: () => setStatus('recording'),
-        async stop() {
-          await closeMicrophone();
-          await writeBrowserFile(path, buildWavBlob(chunks));
+    const session = await startLiveCapture(
+      {
+        pcmRecorder: browserPcmRecorder,
+        fileStore: browserFileStore,
+        onAudio(pcmBytes) {
+          if (pendingBuffers.push(pcmBytes) >= BUFFERS_PER_WRITE) {
+            void writeWavFile();
+          }
         },
-      };
-    },
-  };
-}
+        onAudioEnd: () => undefined,
+      },
+      { ...options, registerOutput: () => options.registerOutput(path) },
+    );
+    return { ...session, stop: () => session.stop().finally(writeWavFile) };
+  },
+};

@@ -1,7 +1,7 @@
 import type { Permissions } from '@/platform/permissions';
 
 import { createFakeRecorderServices } from '../fakes/fake-recorder-services';
-import { createBrowserAudioCapture } from './browser-audio-capture';
+import { browserAudioCapture } from './browser-audio-capture';
 import { browserFileStore } from './browser-file-store';
 
 const browserPermissions: Permissions = {
@@ -22,7 +22,7 @@ const browserPermissions: Permissions = {
 export function createBrowserRecorderServices() {
   return {
     ...createFakeRecorderServices(browserFileStore),
-    audioCapture: createBrowserAudioCapture(),
+    audioCapture: browserAudioCapture,
     permissions: browserPermissions,
   };
 }

@@ -46,12 +46,12 @@ function createFakeBattery() {
 }
 
 function createFakeKeepAwake() {
-  let isCurrentlyEnabled = false;
+  const enabledByTag = new Map<string, boolean>();
   return {
-    async setEnabled(isEnabled: boolean) {
-      isCurrentlyEnabled = isEnabled;
+    async setEnabled(isEnabled: boolean, tag: string) {
+      enabledByTag.set(tag, isEnabled);
     },
-    isEnabled: () => isCurrentlyEnabled,
+    isEnabled: () => [...enabledByTag.values()].includes(true),
   };
 }
 

@@ -38,9 +38,3 @@ export interface CaptureSession {
 export interface AudioCapture {
   startCapture(options: CaptureOptions): Promise<CaptureSession>;
 }
-
-/**
- * Joins the readable audio parts in `directoryPath` into a verified M4A file and returns its
- * duration in seconds, or 0 if no part is readable. Leaves the parts in place.
- */
-export type JoinAudioParts = (directoryPath: string, outputPath: string) => Promise<number>;

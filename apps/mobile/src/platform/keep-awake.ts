@@ -1,4 +1,4 @@
 export interface KeepAwake {
-  /** While enabled, the screen does not turn off by itself. */
-  setEnabled(isEnabled: boolean): Promise<void>;
+  /** While any `tag` is enabled, the screen does not turn off by itself. */
+  setEnabled(isEnabled: boolean, tag: string): Promise<void>;
 }

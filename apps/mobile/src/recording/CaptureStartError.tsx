@@ -19,7 +19,7 @@ export function CaptureStartError({ error, onRetry }: CaptureStartErrorProps) {
     return <ErrorState title="Can't record" message={getErrorMessage(error)} onRetry={onRetry} />;
   }
   return (
-    <EmptyState icon="microphoneOff" title="Microphone access is off" message={error.message}>
+    <EmptyState icon="microphoneOff" title="No microphone access" message={error.message}>
       <Button
         title="Open Settings"
         accessibilityLabel="Open Settings"

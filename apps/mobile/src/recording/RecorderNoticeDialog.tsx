@@ -16,7 +16,7 @@ function describeNotice({ kind, recording }: RecorderNotice): { title: string; m
     case 'storageLimit':
       return {
         title: 'Storage is almost full',
-        message: `Recording stopped with 50 MB left. ${outcome}`,
+        message: `Recording stopped before your phone ran out of space. ${outcome}`,
       };
     case 'failed':
       return {
@@ -41,6 +41,7 @@ function describeNotice({ kind, recording }: RecorderNotice): { title: string; m
 export function RecorderNoticeDialog() {
   const recorder = useRecorder();
   const notice = useRecorderState((state) => state.notices[0]);
+  const isIdle = useRecorderState((state) => state.status === 'idle');
   if (!notice) {
     return null;
   }
@@ -57,7 +58,7 @@ export function RecorderNoticeDialog() {
     <Dialog
       {...describeNotice(notice)}
       actions={
-        notice.kind === 'recovered'
+        notice.kind === 'recovered' && isIdle
           ? [dismissAction, { ...openAction, emphasis: 'primary' }]
           : [{ ...dismissAction, emphasis: 'primary' }]
       }

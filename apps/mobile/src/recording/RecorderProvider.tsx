@@ -23,8 +23,6 @@ function createControllers(services: Services, library: Library) {
     library,
     microphone,
     battery: services.battery,
-    joinParts: (directoryPath, outputPath) =>
-      services.liveCapture.joinParts(directoryPath, outputPath),
     onSaved: (recording) => transcribeIfAutomatic(library, recording.id),
   });
   connectSystemIndicators(recorder.store, services);

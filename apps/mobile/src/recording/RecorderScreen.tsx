@@ -15,7 +15,10 @@ import { CaptureWarnings } from './CaptureWarnings';
 import type { RecorderState } from './recorder-state';
 import { useRecorder, useRecorderState } from './use-recorder';
 
-const METER_WINDOW_FRACTION = 0.36;
+/** The space for the header, one warning, the timer and the controls. */
+const RESERVED_HEIGHT = 440;
+const MIN_METER_HEIGHT = 96;
+const MAX_METER_HEIGHT = 340;
 
 /** Leaves the sheet when a save ends, whether the user, a limit or the system stopped the capture. */
 function navigateAfterSave(state: RecorderState, previousState: RecorderState): void {
@@ -35,6 +38,7 @@ export function RecorderScreen({ folderId }: { folderId?: string }) {
   const recorder = useRecorder();
   const title = useRecorderState((state) => state.recording?.title ?? 'New recording');
   const { height: windowHeight } = useWindowDimensions();
+  const availableHeight = Math.max(MIN_METER_HEIGHT, windowHeight - RESERVED_HEIGHT);
   const [startError, setStartError] = useState<unknown>(null);
 
   const startIfIdle = useCallback(() => {
@@ -83,7 +87,7 @@ export function RecorderScreen({ folderId }: { folderId?: string }) {
     >
       <View style={styles.content}>
         <CaptureWarnings />
-        <CaptureMeter height={Math.round(windowHeight * METER_WINDOW_FRACTION)} />
+        <CaptureMeter height={Math.min(MAX_METER_HEIGHT, availableHeight)} />
       </View>
     </SheetScreen>
   );

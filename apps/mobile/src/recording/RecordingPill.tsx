@@ -46,7 +46,7 @@ export function RecordingPill() {
           maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           style={styles.text}
         >
-          {durationLabel} · {label}
+          {label === STATUS_LABELS.recording ? durationLabel : `${durationLabel} · ${label}`}
         </Text>
       </View>
     </Pressable>
@@ -56,18 +56,18 @@ export function RecordingPill() {
 const styles = StyleSheet.create({
   target: {
     alignSelf: 'center',
-    maxWidth: '100%',
+    maxWidth: 210,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
   },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    height: 40,
-    paddingHorizontal: 16,
-    borderRadius: 20,
+    gap: 6,
+    height: 36,
+    paddingHorizontal: 14,
+    borderRadius: 18,
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.2)',
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, fontSize: 15 },
 });

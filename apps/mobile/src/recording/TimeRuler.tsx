@@ -7,6 +7,7 @@ import { useTheme } from '@/theme/theme';
 
 const TICK_INTERVAL_MS = 500;
 const LABEL_INTERVAL_MS = 2000;
+const LABEL_WIDTH = 56;
 const TICK_HEIGHT = 4;
 const LABELLED_TICK_HEIGHT = 8;
 
@@ -26,7 +27,7 @@ function listPositions(startMs: number, endMs: number, intervalMs: number): numb
 
 export function TimeRuler({ startMs, pointsPerMs, width }: TimeRulerProps) {
   const { colors } = useTheme();
-  const endMs = startMs + width / pointsPerMs;
+  const endMs = startMs + (width + LABEL_WIDTH / 2) / pointsPerMs;
   const getX = (positionMs: number) => (positionMs - startMs) * pointsPerMs;
   const ticks = listPositions(startMs, endMs, TICK_INTERVAL_MS).map((positionMs) => {
     const tickHeight = positionMs % LABEL_INTERVAL_MS === 0 ? LABELLED_TICK_HEIGHT : TICK_HEIGHT;
@@ -55,5 +56,13 @@ export function TimeRuler({ startMs, pointsPerMs, width }: TimeRulerProps) {
 
 const styles = StyleSheet.create({
   ruler: { height: 26 },
-  label: { position: 'absolute', top: 10, left: 0, fontSize: 11, lineHeight: 14 },
+  label: {
+    position: 'absolute',
+    top: 10,
+    left: -LABEL_WIDTH / 2,
+    width: LABEL_WIDTH,
+    textAlign: 'center',
+    fontSize: 11,
+    lineHeight: 14,
+  },
 });

@@ -69,7 +69,8 @@ export function createCaptureMonitor(options: CaptureMonitorOptions): CaptureMon
   }
 
   function handleProgress({ status, durationMs, amplitude }: CaptureProgress): void {
-    if (!isMonitoring()) {
+    const state = store.getState();
+    if (!isMonitoring() || (status === state.status && durationMs === state.durationMs)) {
       return;
     }
     amplitudeLog.addAmplitude(Math.min(durationMs, MAX_DURATION_MS), amplitude);

@@ -1,13 +1,12 @@
 import { and, eq, notInArray, type SQL } from 'drizzle-orm';
 
 import { getFolder } from '@/files/folder-rows';
-import type { JoinAudioParts } from '@/platform/audio-capture';
 import type { Library } from '@/storage/library';
 import { insertRecording, type NewRecording } from '@/storage/recording-rows';
 import { captureSources } from '@/storage/schema/capture-sources';
 import { type Recording, recordings } from '@/storage/schema/recordings';
 
-import { type CapturedAudio, convertAdtsFile, convertAudioParts } from './convert-capture';
+import { type CapturedAudio, convertAdtsFile, convertLiveCapture } from './convert-capture';
 
 /** In these states an upload may be reading the recording's file. */
 const UPLOADING_STATUSES: Recording['transcriptStatus'][] = ['queued', 'processing'];
@@ -22,8 +21,8 @@ function getAdtsPath(library: Library, recordingId: string): string {
   return `${getFileStem(library, recordingId)}.aac`;
 }
 
-export function getPartDirectory(library: Library, recordingId: string): string {
-  return `${getFileStem(library, recordingId)}-parts`;
+export function getCaptureDirectory(library: Library, recordingId: string): string {
+  return `${getFileStem(library, recordingId)}-capture`;
 }
 
 /** Writes the rows through which recovery finds a capture. `filePath` is where it is being written. */
@@ -45,8 +44,14 @@ export function registerCapture(library: Library, capture: NewCapture): Promise<
 
 export async function deleteCaptureSources(library: Library, recordingId: string): Promise<void> {
   await library.fileStore.deleteFile(getAdtsPath(library, recordingId));
-  await library.fileStore.deleteDirectory(getPartDirectory(library, recordingId));
+  await library.fileStore.deleteDirectory(getCaptureDirectory(library, recordingId));
   await library.database.delete(captureSources).where(eq(captureSources.recordingId, recordingId));
+}
+
+/** Deletes what the capture of a deleted recording left behind, a partial remux included. */
+export async function deleteOrphanedCapture(library: Library, recordingId: string): Promise<void> {
+  await library.fileStore.deleteFile(`${getFileStem(library, recordingId)}.m4a`);
+  await deleteCaptureSources(library, recordingId);
 }
 
 /** Points the recording at `audio`. Returns null if its row is gone or fails `condition`. */
@@ -77,14 +82,13 @@ async function commitAudio(
 
 async function convertSources(
   library: Library,
-  joinParts: JoinAudioParts,
   recording: Recording,
 ): Promise<CapturedAudio | null> {
   const { fileStore } = library;
   const fileStem = getFileStem(library, recording.id);
   if (recording.source !== 'phone') {
-    const partDirectory = getPartDirectory(library, recording.id);
-    return convertAudioParts(fileStore, joinParts, partDirectory, fileStem);
+    const captureDirectory = getCaptureDirectory(library, recording.id);
+    return convertLiveCapture(fileStore, captureDirectory, fileStem);
   }
   // expo-audio writes to a directory of its own, outside the account's.
   const adtsPath = getAdtsPath(library, recording.id);
@@ -100,10 +104,9 @@ async function convertSources(
  */
 export async function saveCapture(
   library: Library,
-  joinParts: JoinAudioParts,
   recording: Recording,
 ): Promise<Recording | null> {
-  const audio = await convertSources(library, joinParts, recording);
+  const audio = await convertSources(library, recording);
   if (audio) {
     return commitAudio(library, recording.id, audio);
   }

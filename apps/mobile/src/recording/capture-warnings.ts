@@ -27,7 +27,7 @@ const WARNINGS: CaptureWarning[] = [
   },
   {
     icon: 'clock',
-    label: 'Near the limit',
+    label: 'Near limit',
     message: 'This recording will stop and save at the 5-hour limit.',
     isActive: (state) => state.durationMs >= DURATION_WARNING_MS,
   },
@@ -39,7 +39,7 @@ const WARNINGS: CaptureWarning[] = [
   },
   {
     icon: 'notifications',
-    label: 'Keep Earmark open',
+    label: 'Keep open',
     message:
       'Keep Earmark open: recording pauses when you leave. Allow notifications in Settings to record with the screen off.',
     isActive: (state) => state.isForegroundOnly,

@@ -1,5 +1,5 @@
 import { probeAudioFile } from '@/files/probe-audio-file';
-import type { JoinAudioParts } from '@/platform/audio-capture';
+import { finishLiveAudio } from '@/live/live-audio-files';
 import { type FileStore, runWithOpenFile } from '@/platform/file-store';
 
 import { getAdtsDurationSec, indexAdtsFrames, MAX_FRAME_SIZE_BYTES } from './aac/adts-frames';
@@ -64,24 +64,23 @@ export async function convertAdtsFile(
   }
 }
 
-/** Joins a live capture's parts at `outputStem` plus an extension; returns null if none has audio. */
-export async function convertAudioParts(
+/** Writes a live capture's audio to `outputStem` plus an extension; returns null if it has none. */
+export async function convertLiveCapture(
   fileStore: FileStore,
-  joinParts: JoinAudioParts,
-  partDirectory: string,
+  captureDirectory: string,
   outputStem: string,
 ): Promise<CapturedAudio | null> {
-  const joinedPath = `${outputStem}-joined.m4a`;
+  const unidentifiedPath = `${outputStem}.partial`;
   try {
-    const durationSec = await joinParts(partDirectory, joinedPath);
+    const durationSec = await finishLiveAudio(fileStore, captureDirectory, unidentifiedPath);
     if (durationSec === 0) {
       return null;
     }
-    const fileInfo = await probeAudioFile(fileStore, joinedPath);
+    const fileInfo = await probeAudioFile(fileStore, unidentifiedPath);
     const path = `${outputStem}.${fileInfo?.extension ?? 'm4a'}`;
-    await fileStore.moveFile(joinedPath, path);
+    await fileStore.moveFile(unidentifiedPath, path);
     return { path, durationSec };
   } finally {
-    await fileStore.deleteFile(joinedPath);
+    await fileStore.deleteFile(unidentifiedPath);
   }
 }

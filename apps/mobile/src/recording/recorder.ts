@@ -2,12 +2,7 @@ import { MAX_BOOKMARK_COUNT } from '@earmark/contract/limits';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type {
-  AudioCapture,
-  CaptureEndReason,
-  CaptureSession,
-  JoinAudioParts,
-} from '@/platform/audio-capture';
+import type { AudioCapture, CaptureEndReason, CaptureSession } from '@/platform/audio-capture';
 import type { Battery } from '@/platform/battery';
 import { UserFacingError } from '@/platform/user-facing-error';
 import { createId } from '@/storage/create-id';
@@ -16,7 +11,7 @@ import { bookmarks, type Recording } from '@/storage/schema/recordings';
 
 import { getMaxCaptureSizeBytes, MAX_DURATION_MS } from './capture-limits';
 import { type CaptureMonitor, createCaptureMonitor } from './capture-monitor';
-import { getPartDirectory, registerCapture, saveCapture } from './capture-storage';
+import { getCaptureDirectory, registerCapture, saveCapture } from './capture-storage';
 import { logFailure } from './log-failure';
 import { type Microphone, MICROPHONE_BUSY_MESSAGE } from './microphone';
 import {
@@ -35,7 +30,6 @@ interface RecorderDependencies {
   library: Library;
   microphone: Microphone;
   battery: Battery;
-  joinParts: JoinAudioParts;
   /** Runs after a recovery, and after the save of a capture that has no `onSaved` of its own. */
   onSaved: SaveListener;
 }
@@ -69,7 +63,7 @@ export interface Recorder {
 }
 
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
-  const { library, microphone, battery, joinParts } = dependencies;
+  const { library, microphone, battery } = dependencies;
   const store = createStore<RecorderState>(() => ({ ...IDLE_STATE, notices: [] }));
   /** Orders the commands, so that a stop waits for a start that is in progress. */
   const commandMutex = new Mutex();
@@ -112,7 +106,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       onLimit: onEnd,
     });
     const session = await capture.startCapture({
-      outputDirectory: getPartDirectory(library, id),
+      outputDirectory: getCaptureDirectory(library, id),
       allowsBackground,
       maxDurationMs: MAX_DURATION_MS,
       maxSizeBytes: await getMaxCaptureSizeBytes(library.fileStore),
@@ -138,9 +132,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
 
   async function saveRecording(recording: Recording): Promise<Recording | null> {
     try {
-      const savedRecording = await saveMutex.runExclusive(() =>
-        saveCapture(library, joinParts, recording),
-      );
+      const savedRecording = await saveMutex.runExclusive(() => saveCapture(library, recording));
       if (!savedRecording) {
         addNotice('empty', recording);
       }
@@ -174,6 +166,21 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     return savedRecording;
   }
 
+  async function insertBookmark(): Promise<void> {
+    const { status, recording, durationMs, bookmarkPositionsMs } = store.getState();
+    const positionMs = Math.round(durationMs);
+    if (!recording || !isCaptureOpen(status) || bookmarkPositionsMs.includes(positionMs)) {
+      return;
+    }
+    if (bookmarkPositionsMs.length >= MAX_BOOKMARK_COUNT) {
+      throw new UserFacingError(`A recording can have up to ${MAX_BOOKMARK_COUNT} bookmarks.`);
+    }
+    await library.database.insert(bookmarks).values({ recordingId: recording.id, positionMs });
+    store.setState((state) => ({
+      bookmarkPositionsMs: [...state.bookmarkPositionsMs, positionMs],
+    }));
+  }
+
   return {
     store,
 
@@ -194,26 +201,12 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     pauseRecording: () => commandMutex.runExclusive(() => openCapture?.session.pause()),
     resumeRecording: () => commandMutex.runExclusive(() => openCapture?.session.resume()),
     stopRecording: () => commandMutex.runExclusive(() => endCapture(null)),
-
-    async addBookmark() {
-      const { status, recording, durationMs, bookmarkPositionsMs } = store.getState();
-      const positionMs = Math.round(durationMs);
-      if (!recording || !isCaptureOpen(status) || bookmarkPositionsMs.includes(positionMs)) {
-        return;
-      }
-      if (bookmarkPositionsMs.length >= MAX_BOOKMARK_COUNT) {
-        throw new UserFacingError(`A recording can have up to ${MAX_BOOKMARK_COUNT} bookmarks.`);
-      }
-      await library.database.insert(bookmarks).values({ recordingId: recording.id, positionMs });
-      store.setState((state) => ({
-        bookmarkPositionsMs: [...state.bookmarkPositionsMs, positionMs],
-      }));
-    },
+    addBookmark: () => commandMutex.runExclusive(insertBookmark),
 
     async recoverRecordings() {
       const isCaptureRunning = (recordingId: string) => recordingId === runningRecordingId;
       const { recoveredRecordings, unsavedRecordings } = await saveMutex.runExclusive(() =>
-        recoverCaptures({ library, joinParts, isCaptureRunning, now: new Date() }),
+        recoverCaptures({ library, isCaptureRunning, now: new Date() }),
       );
       unsavedRecordings.forEach(reportUnsavedOnce);
       for (const recording of recoveredRecordings) {

@@ -1,10 +1,14 @@
-import type { JoinAudioParts } from '@/platform/audio-capture';
 import type { Library } from '@/storage/library';
 import { getRecording } from '@/storage/recording-rows';
 import { type CaptureSource, captureSources } from '@/storage/schema/capture-sources';
 import type { Recording } from '@/storage/schema/recordings';
 
-import { deleteCaptureSources, retryRemux, saveCapture } from './capture-storage';
+import {
+  deleteCaptureSources,
+  deleteOrphanedCapture,
+  retryRemux,
+  saveCapture,
+} from './capture-storage';
 
 /**
  * expo-file-system has no fsync, so a power loss can truncate a file that was already verified.
@@ -14,7 +18,6 @@ export const SOURCE_RETENTION_MS = 60_000;
 
 interface RecoveryOptions {
   library: Library;
-  joinParts: JoinAudioParts;
   isCaptureRunning: (recordingId: string) => boolean;
   now: Date;
 }
@@ -26,14 +29,14 @@ interface RecoveryResult {
 }
 
 async function finishSavedCapture(
-  { library, joinParts, now }: RecoveryOptions,
+  { library, now }: RecoveryOptions,
   recording: Recording,
   { replacedAt }: CaptureSource,
 ): Promise<void> {
   if (replacedAt === null) {
     await retryRemux(library, recording);
   } else if ((await library.fileStore.getSizeBytes(recording.filePath)) !== recording.sizeBytes) {
-    await saveCapture(library, joinParts, recording);
+    await saveCapture(library, recording);
   } else if (now.getTime() - replacedAt.getTime() >= SOURCE_RETENTION_MS) {
     await deleteCaptureSources(library, recording.id);
   }
@@ -41,7 +44,7 @@ async function finishSavedCapture(
 
 /** Takes the next step for each capture that has source files. One failure does not stop the rest. */
 export async function recoverCaptures(options: RecoveryOptions): Promise<RecoveryResult> {
-  const { library, joinParts, isCaptureRunning } = options;
+  const { library, isCaptureRunning } = options;
   const result: RecoveryResult = { recoveredRecordings: [], unsavedRecordings: [] };
   const sources = await library.database.select().from(captureSources);
 
@@ -49,9 +52,9 @@ export async function recoverCaptures(options: RecoveryOptions): Promise<Recover
     const recording = await getRecording(library.database, source.recordingId);
     try {
       if (!recording) {
-        await deleteCaptureSources(library, source.recordingId);
+        await deleteOrphanedCapture(library, source.recordingId);
       } else if (recording.isCapturing) {
-        const savedRecording = await saveCapture(library, joinParts, recording);
+        const savedRecording = await saveCapture(library, recording);
         if (savedRecording) {
           result.recoveredRecordings.push(savedRecording);
         }

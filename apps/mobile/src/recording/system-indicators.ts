@@ -48,7 +48,10 @@ export function connectSystemIndicators(
       void logFailure('Updating the lock-screen timer', timerUpdate);
     }
     if (state.isForegroundOnly !== previousState.isForegroundOnly) {
-      void logFailure('Setting keep-awake', keepAwake.setEnabled(state.isForegroundOnly));
+      void logFailure(
+        'Setting keep-awake',
+        keepAwake.setEnabled(state.isForegroundOnly, 'capture'),
+      );
     }
   });
 }

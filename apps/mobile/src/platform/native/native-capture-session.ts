@@ -81,6 +81,10 @@ export function startNativeSession(
     // iOS keeps JavaScript running while it records, so there the caller enforces the limit.
     const forDuration = IS_ANDROID ? (maxDurationMs - durationMs) / 1000 : undefined;
     recorder.record({ forDuration });
+    // expo-audio counts time even if iOS refused the start, as it does during a call.
+    if (!recorder.isRecording) {
+      recorder.pause();
+    }
   }
 
   /** `isMarkedRecording` is expo-audio's own flag; `recorder.isRecording` is the system's. */

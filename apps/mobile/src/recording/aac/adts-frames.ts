@@ -8,6 +8,7 @@ export const MAX_FRAME_SIZE_BYTES = 8191;
 const HEADER_SIZE_BYTES = 7;
 const CRC_SIZE_BYTES = 2;
 const BLOCK_SIZE_BYTES = 256 * 1024;
+const INITIAL_INDEX_CAPACITY = 1024;
 const SAMPLE_RATES_HZ = [
   96_000, 88_200, 64_000, 48_000, 44_100, 32_000, 24_000, 22_050, 16_000, 12_000, 11_025, 8000,
 ];
@@ -25,7 +26,7 @@ export interface AdtsFormat {
 export interface AdtsIndex {
   format: AdtsFormat;
   /** The size in bytes of each complete frame, without its header. */
-  payloadSizes: number[];
+  payloadSizes: Uint16Array;
 }
 
 interface BlockVisitor {
@@ -103,11 +104,20 @@ export async function indexAdtsFrames(reader: FileReader): Promise<AdtsIndex | n
   if (!format) {
     return null;
   }
-  const payloadSizes: number[] = [];
+  let payloadSizes = new Uint16Array(INITIAL_INDEX_CAPACITY);
+  let frameCount = 0;
   await visitFrames(reader, format, {
-    onFrame: (_block, startOffset, endOffset) => payloadSizes.push(endOffset - startOffset),
+    onFrame(_block, startOffset, endOffset) {
+      if (frameCount === payloadSizes.length) {
+        const largerArray = new Uint16Array(2 * frameCount);
+        largerArray.set(payloadSizes);
+        payloadSizes = largerArray;
+      }
+      payloadSizes[frameCount] = endOffset - startOffset;
+      frameCount += 1;
+    },
   });
-  return payloadSizes.length > 0 ? { format, payloadSizes } : null;
+  return frameCount > 0 ? { format, payloadSizes: payloadSizes.subarray(0, frameCount) } : null;
 }
 
 export function getAdtsDurationSec({ format, payloadSizes }: AdtsIndex): number {

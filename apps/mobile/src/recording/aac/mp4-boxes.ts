@@ -14,7 +14,7 @@ export function encodeUint16(value: number): Uint8Array {
   return Uint8Array.of(value >>> 8, value);
 }
 
-export function encodeUint32List(values: readonly number[]): Uint8Array {
+export function encodeUint32List(values: readonly number[] | Uint16Array): Uint8Array {
   const view = new DataView(new ArrayBuffer(values.length * 4));
   values.forEach((value, index) => view.setUint32(index * 4, value));
   return new Uint8Array(view.buffer);

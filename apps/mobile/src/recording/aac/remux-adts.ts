@@ -9,6 +9,8 @@ import { type AdtsIndex, visitFrames } from './adts-frames';
 import { buildM4aHeader } from './m4a-header';
 
 const VERIFIED_BYTES_PER_BLOCK = 256;
+/** Comparing a five-hour header (3 MB) at once would block rendering. */
+const HEADER_RANGE_SIZE_BYTES = 64 * 1024;
 
 interface ByteRange {
   offset: number;
@@ -28,7 +30,10 @@ async function writeM4a(
 ): Promise<ExpectedFile> {
   const header = buildM4aHeader(index);
   await writer.appendBytes(header);
-  const ranges: ByteRange[] = [{ offset: 0, bytes: header }];
+  const ranges: ByteRange[] = [];
+  for (let offset = 0; offset < header.length; offset += HEADER_RANGE_SIZE_BYTES) {
+    ranges.push({ offset, bytes: header.subarray(offset, offset + HEADER_RANGE_SIZE_BYTES) });
+  }
   let sizeBytes = header.length;
   let payloadLength = 0;
 

@@ -1,4 +1,3 @@
-import type { JoinAudioParts } from '@/platform/audio-capture';
 import { recordings } from '@/storage/schema/recordings';
 import { openTestLibrary } from '@/test/test-library';
 
@@ -10,17 +9,15 @@ import type { RecorderState } from '../recorder-state';
 interface TestRecorderOptions {
   /** Passing the library of an earlier recorder simulates a restart after a kill. */
   library?: Awaited<ReturnType<typeof openTestLibrary>>;
-  joinParts?: JoinAudioParts;
 }
 
 /** Returns a recorder on real files and SQLite, with fake phone services. */
 export async function createTestRecorder(options: TestRecorderOptions = {}) {
   const library = options.library ?? (await openTestLibrary());
-  const joinParts = options.joinParts ?? (async () => 0);
   const services = createFakeRecorderServices(library.fileStore);
   const microphone = createMicrophone(services);
   const onSaved = jest.fn(async () => undefined);
-  const recorder = createRecorder({ ...services, library, microphone, joinParts, onSaved });
+  const recorder = createRecorder({ ...services, library, microphone, onSaved });
 
   function startPhoneRecording(folderId?: string): Promise<void> {
     return recorder.startRecording({ source: 'phone', capture: services.audioCapture, folderId });
