@@ -109,7 +109,11 @@ describe('the data of another user', () => {
     expect(new Set(routesWithId.map(({ url }) => url))).toEqual(new Set(Object.keys(idsByPath)));
 
     for (const { method, url } of routesWithId) {
-      const response = await account.request(method, url.replace(':id', String(idsByPath[url])));
+      const response = await testServer.server.inject({
+        method,
+        url: url.replace(':id', String(idsByPath[url])),
+        headers: { authorization: `Bearer ${account.token}`, 'tus-resumable': '1.0.0' },
+      });
       expect(response.statusCode, `${method} ${url}`).toBe(404);
     }
   });

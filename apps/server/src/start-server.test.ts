@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { Agent, request as createHttpRequest } from 'node:http';
 
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
@@ -121,4 +122,21 @@ test('tells live clients when it shuts down', async () => {
   const [[closeCode]] = await Promise.all([once(socket, 'close'), testServer.close()]);
 
   expect(closeCode).toBe(1001);
+});
+
+test('answers an open request before it shuts down, and then closes the connection', async () => {
+  const testServer = await startTestServer();
+  const request = createHttpRequest(`${testServer.url}/auth/code`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    agent: new Agent({ keepAlive: true }),
+  });
+  request.write('{"email":');
+  await once(testServer.server.server, 'request');
+
+  const closePromise = testServer.close();
+  const [response] = await once(request.end('"ana@example.com"}'), 'response');
+
+  expect(response.statusCode).toBe(204);
+  await expect(closePromise).resolves.toBeUndefined();
 });

@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { BEARER_SUBPROTOCOL } from '../http/create-http-server';
+import { BEARER_SUBPROTOCOL } from '../http/websocket';
 import type { AuthContext } from './auth-context';
 import { verifySession } from './sessions';
 

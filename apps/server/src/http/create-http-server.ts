@@ -1,6 +1,5 @@
 import helmet from '@fastify/helmet';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import websocket from '@fastify/websocket';
 import fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
@@ -10,6 +9,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { ApiError, createNotFoundError } from './api-error';
 import { handleError } from './error-handler';
+import { registerWebSocketSupport } from './websocket';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -18,15 +18,9 @@ declare module 'fastify' {
   }
 }
 
-/** A WebSocket client that cannot set headers offers this subprotocol, followed by its token. */
-export const BEARER_SUBPROTOCOL = 'bearer';
-
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
-const MAX_WEBSOCKET_MESSAGE_BYTES = 1024 ** 2;
 const MAX_REQUESTS_PER_MINUTE = 6_000;
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
-const GOING_AWAY_CLOSE_CODE = 1001;
-const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
 interface HttpServerOptions {
   logger: FastifyBaseLogger;
@@ -38,6 +32,15 @@ async function ignoreContentTypeWithoutBody({ headers }: FastifyRequest): Promis
   if (!headers['transfer-encoding'] && Number(headers['content-length'] ?? 0) === 0) {
     delete headers['content-type'];
   }
+}
+
+/** Closing ends only the connections that are idle at that moment; others would stay alive. */
+function closeConnectionsAfterShutdown(server: FastifyInstance): void {
+  server.addHook('onResponse', async () => {
+    if (!server.server.listening) {
+      server.server.closeIdleConnections();
+    }
+  });
 }
 
 /** Returns a server with validation, error replies, security headers and limits, and no routes. */
@@ -62,6 +65,7 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
   server.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  closeConnectionsAfterShutdown(server);
 
   await server.register(helmet);
   await server.register(rateLimit, {
@@ -71,22 +75,6 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
     errorResponseBuilder: () =>
       new ApiError('rate_limited', 'Too many requests. Try again in a minute.'),
   });
-  await server.register(websocket, {
-    options: {
-      maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES,
-      handleProtocols: (protocols) => protocols.has(BEARER_SUBPROTOCOL) && BEARER_SUBPROTOCOL,
-    },
-    // The default handler destroys the socket, which can lose a close frame that is being sent.
-    errorHandler(error, socket, request) {
-      request.log.warn({ err: error }, 'WebSocket error');
-      socket.close(INTERNAL_ERROR_CLOSE_CODE);
-    },
-    async preClose() {
-      for (const socket of server.websocketServer.clients) {
-        socket.close(GOING_AWAY_CLOSE_CODE, 'The server is restarting.');
-      }
-      server.websocketServer.close();
-    },
-  });
+  await registerWebSocketSupport(server);
   return server;
 }

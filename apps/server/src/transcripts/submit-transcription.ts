@@ -1,6 +1,7 @@
 import type { AcceptedJob } from '@earmark/contract/jobs';
 import type { TranscriptFields } from '@earmark/contract/transcripts';
 import { and, eq, isNull, or } from 'drizzle-orm';
+import pLimit from 'p-limit';
 
 import { lockUser } from '../account/users';
 import { probeAudioFile } from '../ai/audio/probe-audio-file';
@@ -13,6 +14,10 @@ import { insertJob } from '../jobs/jobs';
 import { selectAudioQueue } from '../jobs/queues';
 import { findFileStats, getUploadPath, type UploadKey } from '../uploads/upload-files';
 import { deleteUploadIfUnused, touchUpload, type UploadStore } from '../uploads/uploads';
+
+/** Each probe is an ffprobe process, so a burst of requests must not start them all at once. */
+const MAX_CONCURRENT_PROBE_COUNT = 8;
+const limitProbes = pLimit(MAX_CONCURRENT_PROBE_COUNT);
 
 /** Returns the recording's unfinished job, or the job that this same upload already started. */
 async function findExistingJob(
@@ -44,7 +49,7 @@ async function probeUpload(store: UploadStore, key: UploadKey): Promise<number> 
   if (stats.size < sizeBytes) {
     throw new ApiError('upload_incomplete', 'The recording has not finished uploading.');
   }
-  const { durationSec } = await probeAudioFile(audioPath);
+  const { durationSec } = await limitProbes(probeAudioFile, audioPath);
   return durationSec;
 }
 

@@ -18,8 +18,8 @@ import {
 const TUS_VERSION = '1.0.0';
 const tags = ['Uploads'];
 
-const creationHeadersSchema = z.looseObject({
-  'tus-resumable': z.literal(TUS_VERSION),
+const tusHeadersSchema = z.looseObject({ 'tus-resumable': z.literal(TUS_VERSION) });
+const creationHeadersSchema = tusHeadersSchema.extend({
   'upload-length': z.string('must be the size of the file in bytes').regex(/^\d+$/),
 });
 
@@ -60,6 +60,7 @@ export const uploadRoutes: FastifyPluginAsyncZod<UploadStore> = async (server, s
       tags,
       summary: 'Read the offset of an upload (HEAD) or append bytes at it (PATCH)',
       params: idParamsSchema,
+      headers: tusHeadersSchema,
     },
     handler: async (request, reply) => {
       const key = { id: request.params.id, userId: request.userId };
