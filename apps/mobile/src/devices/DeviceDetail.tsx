@@ -1,11 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { GroupedRow } from '@/components/GroupedRow';
-import { GroupedSection } from '@/components/GroupedSection';
 import type { Device } from '@/storage/schema/devices';
 
 import { pairDevice } from './device-pairing';
+import { DeviceAction } from './DeviceAction';
 import { DeviceErrorBanner } from './DeviceErrorBanner';
 import { DeviceInfoSections } from './DeviceInfoSections';
 import { isSyncActive } from './sync/sync-state';
@@ -50,15 +49,14 @@ export function DeviceDetail({ device }: { device: Device }) {
       {device.paired ? (
         <SyncSection device={device} />
       ) : (
-        <GroupedSection footer={PAIRING_HINTS[device.protocol]}>
-          <GroupedRow
-            icon="pair"
-            title="Pair"
-            loading={pairing.isPending}
-            disabled={isSyncing}
-            onPress={pairing.mutate}
-          />
-        </GroupedSection>
+        <DeviceAction
+          icon="pair"
+          title="Pair"
+          hint={PAIRING_HINTS[device.protocol]}
+          loading={pairing.isPending}
+          disabled={isSyncing}
+          onPress={() => pairing.mutate()}
+        />
       )}
       <DeviceInfoSections device={device} />
       {device.paired && <UnpairSection device={device} disabled={isSyncing} />}

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
+    marginTop: 4,
   },
   battery: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

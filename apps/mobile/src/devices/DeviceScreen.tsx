@@ -1,7 +1,5 @@
-import { getErrorMessage } from '@/api/error-messages';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { devices } from '@/storage/schema/devices';
 import { useLibraryQuery } from '@/storage/use-library-query';
@@ -19,13 +17,7 @@ export function DeviceScreen({ deviceId }: { deviceId: string }) {
 
   return (
     <Screen title={device?.model ?? 'Device'} background="grouped">
-      {deviceQuery.isPending && <LoadingState />}
-      {deviceQuery.isLoadingError && (
-        <ErrorState
-          message={getErrorMessage(deviceQuery.error)}
-          onRetry={() => void deviceQuery.refetch()}
-        />
-      )}
+      {device === undefined && <QueryFallback query={deviceQuery} />}
       {device === null && (
         <EmptyState icon="device" title="Device not found" message="Go back and search for it." />
       )}

@@ -43,7 +43,7 @@ export function DevicesScreen() {
           title={search.isPending ? 'Searching…' : 'Search'}
           loading={search.isPending}
           disabled={isSyncing}
-          onPress={search.mutate}
+          onPress={() => search.mutate()}
         />
         <GroupedRow
           icon="link"

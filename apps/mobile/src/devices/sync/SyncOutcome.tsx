@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { GroupedRow } from '@/components/GroupedRow';
+import { GroupedSection } from '@/components/GroupedSection';
 import { Icon } from '@/components/Icon';
 import { formatCount } from '@/formatting/format-quantity';
 
@@ -19,7 +20,7 @@ export function SyncOutcome({ syncState }: { syncState: SyncState }) {
   const errorIcon = <Icon name="error" color="destructive" />;
 
   return (
-    <>
+    <GroupedSection>
       <GroupedRow
         leading={isComplete ? <Icon name="checkCircle" color="success" /> : warningIcon}
         title={title}
@@ -54,6 +55,6 @@ export function SyncOutcome({ syncState }: { syncState: SyncState }) {
           onPress={() => router.dismissTo('/')}
         />
       )}
-    </>
+    </GroupedSection>
   );
 }

@@ -1,10 +1,9 @@
 import { Dialog } from '@/components/Dialog';
-import { GroupedRow } from '@/components/GroupedRow';
-import { GroupedSection } from '@/components/GroupedSection';
 import { formatDateTime } from '@/formatting/format-date';
 import type { Device } from '@/storage/schema/devices';
 
 import { formatBattery } from '../device-status';
+import { DeviceAction } from '../DeviceAction';
 import { useDevices, useSyncState } from '../use-devices';
 import { isSyncActive } from './sync-state';
 import { SyncOutcome } from './SyncOutcome';
@@ -26,15 +25,14 @@ export function SyncSection({ device }: { device: Device }) {
   const dismissWarning = () => syncController.clearOutcome();
   return (
     <>
-      <GroupedSection footer={isSyncing ? 'Another device is syncing.' : lastSyncText}>
-        <GroupedRow
-          icon="sync"
-          title="Sync files"
-          disabled={isSyncing}
-          onPress={() => void syncController.startSync(device.id)}
-        />
-        {isOwnSync && syncState.phase !== 'lowBattery' && <SyncOutcome syncState={syncState} />}
-      </GroupedSection>
+      <DeviceAction
+        icon="sync"
+        title="Sync files"
+        hint={isSyncing ? 'Another device is syncing.' : lastSyncText}
+        disabled={isSyncing}
+        onPress={() => void syncController.startSync(device.id)}
+      />
+      {isOwnSync && syncState.phase !== 'lowBattery' && <SyncOutcome syncState={syncState} />}
       {isOwnSync && syncState.phase === 'lowBattery' && (
         <Dialog
           title="Recorder battery low"

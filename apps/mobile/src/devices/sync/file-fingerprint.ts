@@ -1,17 +1,22 @@
 import crc32 from 'crc-32';
 
-import type { FileReadOptions } from '@/platform/device-link';
+import type { DeviceEndpoint, FileReadOptions } from '@/platform/device-link';
 
-/** Stored fingerprints depend on this value and on the sample offsets. */
 const SAMPLE_SIZE_BYTES = 16 * 1024;
+/** A FlashAir card may ignore `Range`, and then sends every byte that precedes a sample. */
+const MAX_SPAN_BYTES_BY_PROTOCOL = { earmark: Infinity, flashAir: 2 * 1024 ** 2 };
 
-/** Returns the CRC-32 of a file's start, middle and end, which `readRange` supplies. */
+/**
+ * Returns the CRC-32 of three evenly spaced samples, which `readRange` supplies. Stored
+ * fingerprints depend on the samples' size and offsets.
+ */
 export async function computeFingerprint(
+  { protocol }: DeviceEndpoint,
   sizeBytes: number,
   readRange: (options: FileReadOptions) => Promise<void>,
 ): Promise<number> {
   const lengthBytes = Math.min(SAMPLE_SIZE_BYTES, sizeBytes);
-  const lastOffset = sizeBytes - lengthBytes;
+  const lastOffset = Math.min(sizeBytes, MAX_SPAN_BYTES_BY_PROTOCOL[protocol]) - lengthBytes;
   let checksum = 0;
   function updateChecksum(bytes: Uint8Array) {
     checksum = crc32.buf(bytes, checksum);

@@ -1,5 +1,5 @@
 import { importAudioFile } from '@/files/import-audio-file';
-import type { DeviceFile } from '@/platform/device-link';
+import type { DeviceFile, DeviceInfo } from '@/platform/device-link';
 import { type FileStore, runWithOpenFile } from '@/platform/file-store';
 import type { Library } from '@/storage/library';
 import { insertRecording } from '@/storage/recording-rows';
@@ -16,7 +16,7 @@ const GENERATED_TITLE_PATTERN = /^[A-Z]*[\d_-]+$/;
 
 interface DeviceImportOptions {
   library: Library;
-  deviceId: string;
+  device: DeviceInfo;
   /** A value of `Platform.OS`. */
   platform: string;
   readDeviceFile: ReadDeviceFile;
@@ -46,9 +46,13 @@ async function downloadFile(
   }
 }
 
-function computeLocalFingerprint(fileStore: FileStore, path: string): Promise<number> {
+function computeLocalFingerprint(
+  device: DeviceInfo,
+  fileStore: FileStore,
+  path: string,
+): Promise<number> {
   return runWithOpenFile(fileStore.openReader(path), (reader) =>
-    computeFingerprint(reader.sizeBytes, async ({ offsetBytes, lengthBytes, onBytes }) =>
+    computeFingerprint(device, reader.sizeBytes, async ({ offsetBytes, lengthBytes, onBytes }) =>
       onBytes(await reader.readRange(offsetBytes, lengthBytes)),
     ),
   );
@@ -59,7 +63,7 @@ export function importDeviceFile(
   file: DeviceFile,
   options: DeviceImportOptions,
 ): Promise<Recording> {
-  const { library, deviceId, platform } = options;
+  const { library, device, platform } = options;
   const source = {
     name: getBaseName(file),
     sizeBytes: file.sizeBytes,
@@ -67,18 +71,18 @@ export function importDeviceFile(
   };
 
   return importAudioFile(library, source, platform, async (fields) => {
-    const fingerprint = await computeLocalFingerprint(library.fileStore, fields.filePath);
+    const fingerprint = await computeLocalFingerprint(device, library.fileStore, fields.filePath);
     const now = new Date();
     return library.database.transaction(async (transaction) => {
       const recording = await insertRecording(transaction, {
         ...fields,
         hasDefaultTitle: fields.title === undefined || GENERATED_TITLE_PATTERN.test(fields.title),
         source: 'device',
-        deviceId,
+        deviceId: device.serial,
         createdAt: getRecordingDate(file, now),
       });
       await transaction.insert(syncedFiles).values({
-        deviceId,
+        deviceId: device.serial,
         deviceFileName: file.name,
         sizeBytes: file.sizeBytes,
         fingerprint,

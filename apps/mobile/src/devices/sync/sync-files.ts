@@ -27,7 +27,6 @@ export async function syncFiles(
   store: StoreApi<SyncState>,
   signal: AbortSignal,
 ): Promise<void> {
-  const deviceId = device.serial;
   const readDeviceFile = createDeviceFileReader(deviceLink, device, signal);
   let lastProgressMs = 0;
 
@@ -51,7 +50,7 @@ export async function syncFiles(
     store.setState({ unreadableEntryCount });
     const listedFiles = selectAudioFiles(files);
     const { database } = library;
-    const history = await loadSyncHistory({ database, deviceId, listedFiles, readDeviceFile });
+    const history = await loadSyncHistory({ database, device, listedFiles, readDeviceFile });
     const newFiles: DeviceFile[] = [];
     for (const file of listedFiles) {
       try {
@@ -67,7 +66,7 @@ export async function syncFiles(
 
   store.setState({ phase: 'checking' });
   const newFiles = await findNewFiles();
-  const importOptions = { library, deviceId, platform, readDeviceFile, onProgress: reportProgress };
+  const importOptions = { library, device, platform, readDeviceFile, onProgress: reportProgress };
 
   for (const [fileIndex, file] of newFiles.entries()) {
     store.setState({ phase: 'downloading', newFiles, fileIndex, fileReceivedBytes: 0 });

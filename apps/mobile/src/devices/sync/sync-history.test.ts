@@ -87,3 +87,12 @@ describe.each(PROTOCOL_NAMES)('a second sync over the %s protocol', (protocol) =
     });
   });
 });
+
+test('compares content within the first 2 MiB of a FlashAir file', async () => {
+  const { recorder, phone } = await pairTestDevice('flashAir');
+  recorder.device.files = [createTestFile('LONG.WAV', { sizeBytes: 3e6, timestamp: null })];
+  await phone.syncDevice();
+
+  expect(await phone.syncDevice()).toMatchObject({ importedCount: 0, failures: [] });
+  expect(recorder.requests.at(-1).headers.range).toBe('bytes=2080768-2097151');
+});

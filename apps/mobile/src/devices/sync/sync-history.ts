@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { DeviceFile } from '@/platform/device-link';
+import type { DeviceFile, DeviceInfo } from '@/platform/device-link';
 import type { Database } from '@/storage/database';
 import { type SyncedFile, syncedFiles } from '@/storage/schema/devices';
 
@@ -10,7 +10,7 @@ import { computeFingerprint } from './file-fingerprint';
 
 interface SyncHistoryOptions {
   database: Database;
-  deviceId: string;
+  device: DeviceInfo;
   listedFiles: DeviceFile[];
   readDeviceFile: ReadDeviceFile;
 }
@@ -29,12 +29,15 @@ function getLookupKey(name: string, sizeBytes: number): string {
 
 export async function loadSyncHistory({
   database,
-  deviceId,
+  device,
   listedFiles,
   readDeviceFile,
 }: SyncHistoryOptions): Promise<SyncHistory> {
   const distinctiveTimestamps = findDistinctiveTimestamps(listedFiles);
-  const rows = await database.select().from(syncedFiles).where(eq(syncedFiles.deviceId, deviceId));
+  const rows = await database
+    .select()
+    .from(syncedFiles)
+    .where(eq(syncedFiles.deviceId, device.serial));
   const rowsByKey = new Map<string, SyncedFile[]>();
   for (const row of rows) {
     const key = getLookupKey(row.deviceFileName, row.sizeBytes);
@@ -51,7 +54,7 @@ export async function loadSyncHistory({
       if (hasSameTimestamp && distinctiveTimestamps.has(file.timestamp)) {
         return true;
       }
-      const fingerprint = await computeFingerprint(file.sizeBytes, (options) =>
+      const fingerprint = await computeFingerprint(device, file.sizeBytes, (options) =>
         readDeviceFile(file, options),
       );
       const match = candidates.find((row) => row.fingerprint === fingerprint);
