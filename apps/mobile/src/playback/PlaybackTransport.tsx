@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Separator } from '@/components/Separator';
 import { SCREEN_MARGIN } from '@/theme/layout';
 
 import { ChapterButton } from './ChapterButton';
@@ -9,13 +10,16 @@ import { TransportRow } from './TransportRow';
 
 export function PlaybackTransport({ recording }: { recording: PlayableRecording }) {
   return (
-    <View style={styles.transport}>
-      {recording.isPlayable && <ChapterButton recording={recording} />}
-      <TransportRow
-        recording={recording}
-        trailing={recording.isPlayable && <SkipSilenceButton recordingId={recording.id} />}
-      />
-    </View>
+    <>
+      <Separator />
+      <View style={styles.transport}>
+        {recording.isPlayable && <ChapterButton recording={recording} />}
+        <TransportRow
+          recording={recording}
+          trailing={recording.isPlayable && <SkipSilenceButton recordingId={recording.id} />}
+        />
+      </View>
+    </>
   );
 }
 

@@ -1,7 +1,13 @@
-import { Pill } from '@/components/Pill';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { playHaptic } from '@/components/haptics';
+import { Icon } from '@/components/Icon';
+import { getPressFeedbackStyle } from '@/components/press-feedback';
+import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast-store';
 import { segments } from '@/storage/schema/transcripts';
 import { useLibraryQuery } from '@/storage/use-library-query';
+import { TOUCH_TARGET_SIZE } from '@/theme/layout';
 
 import { hasSegments } from './playback-queries';
 import { usePlaybackState, usePlayer } from './use-player';
@@ -21,16 +27,28 @@ export function SkipSilenceButton({ recordingId }: { recordingId: string }) {
       return;
     }
     void player.setSkipsSilence(!skipsSilence);
-    showToast(skipsSilence ? 'Skip silence is off' : 'Skip silence is on');
+    playHaptic('selection');
   }
 
+  const isEnabled = isAvailable && skipsSilence;
+  const color = isEnabled ? 'accent' : 'secondaryText';
   return (
-    <Pill
-      title="Skip silence"
-      icon="waveform"
-      iconOnly
-      selected={isAvailable && skipsSilence}
+    <Pressable
+      role="switch"
+      aria-label="Skip silence"
+      aria-checked={isEnabled}
       onPress={toggleSkipSilence}
-    />
+      style={({ pressed }) => [styles.button, getPressFeedbackStyle(pressed)]}
+    >
+      <Icon name={isEnabled ? 'checkCircle' : 'waveform'} size={20} color={color} />
+      <Text variant="caption" color={color} maxFontSizeMultiplier={1.5} style={styles.title}>
+        Skip silence
+      </Text>
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { minHeight: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  title: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
+});

@@ -119,26 +119,27 @@ test('plays the chosen chapter', async () => {
 });
 
 test('Skip silence jumps to the first speech', async () => {
-  const { database, recordingId, openDetail, expectPlayerState } = await createPhoneWithRecording({
-    transcriptStatus: 'done',
-  });
-  const text = 'hello';
-  await database
-    .insert(segments)
-    .values({
-      recordingId,
-      position: 0,
-      startMs: 30_000,
-      endMs: 60_000,
-      speakerLabel: 'Ana',
-      text,
-      searchText: text,
+  const { services, database, recordingId, openDetail, expectPlayerState } =
+    await createPhoneWithRecording({
+      transcriptStatus: 'done',
     });
+  const text = 'hello';
+  await database.insert(segments).values({
+    recordingId,
+    position: 0,
+    startMs: 30_000,
+    endMs: 60_000,
+    speakerLabel: 'Ana',
+    text,
+    searchText: text,
+  });
   openDetail();
   await screen.findByText(text);
 
-  await pressControl('Skip silence');
+  await pressControl('Skip silence', 'switch');
   await pressControl('Play');
+  await screen.findByRole('button', { name: 'Pause' });
+  services.audioPlayer.advanceTo(100);
 
   await expectPlayerState({ positionMs: 29_650 });
 });
