@@ -35,6 +35,17 @@ export function TranscriptTab(props: TranscriptTabProps) {
   );
 }
 
+function getPendingMessage(jobPhase: JobState['phase'] | undefined): string {
+  switch (jobPhase) {
+    case 'waitingForNetwork':
+      return "It carries on by itself when you're connected again.";
+    case 'uploading':
+      return 'The upload continues while Earmark is open, and resumes if it is interrupted.';
+    default:
+      return 'You can leave this screen. It will be here when it is ready.';
+  }
+}
+
 function TabContent({ jobPhase, ...props }: TranscriptTabProps & { jobPhase?: JobState['phase'] }) {
   const { recording, segmentId } = props;
   const { data: segments = [], error, isFetching, refetch } = useSegments(recording.id);
@@ -47,10 +58,7 @@ function TabContent({ jobPhase, ...props }: TranscriptTabProps & { jobPhase?: Jo
     return <Transcript key={segmentId} {...props} segments={segments} isEditable={!jobPhase} />;
   }
   if (isTranscriptionPending(recording)) {
-    const message =
-      jobPhase === 'waitingForNetwork'
-        ? "It carries on by itself when you're connected again."
-        : 'You can leave this screen. It will be here when it is ready.';
+    const message = getPendingMessage(jobPhase);
     return <EmptyState icon="transcript" title="Transcript on its way" message={message} />;
   }
   if (isFetching && hasTranscript(recording)) {
