@@ -3,7 +3,7 @@ import { Appearance as SystemAppearance, useColorScheme } from 'react-native';
 
 import { ThemeContext, THEMES } from './theme';
 
-export type Appearance = 'system' | 'light' | 'dark';
+type Appearance = 'system' | 'light' | 'dark';
 
 export function ThemeProvider({
   appearance,

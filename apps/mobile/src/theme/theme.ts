@@ -8,7 +8,7 @@ import {
   type Colors,
 } from './colors';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }
