@@ -56,6 +56,8 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: 6,
     fontSize: TYPOGRAPHY.body.fontSize,

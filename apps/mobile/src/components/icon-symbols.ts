@@ -26,6 +26,7 @@ export const ICON_SYMBOLS = {
   check: { ios: 'checkmark', material: 'check' },
   checkCircle: { ios: 'checkmark.circle', material: 'check_circle' },
   chevronDown: { ios: 'chevron.down', material: 'keyboard_arrow_down' },
+  chevronLeft: { ios: 'chevron.left', material: 'chevron_left' },
   chevronUp: { ios: 'chevron.up', material: 'keyboard_arrow_up' },
   circle: { ios: 'circle', material: 'circle' },
   class: { ios: 'graduationcap', material: 'school' },
