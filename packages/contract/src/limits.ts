@@ -25,6 +25,8 @@ export const MAX_VOCABULARY_TERM_LENGTH = 50;
 
 export const MAX_SEGMENT_COUNT = 20_000;
 export const MAX_SEGMENT_TEXT_LENGTH = 10_000;
+/** Eight hours of fast speech are about 600,000 characters. */
+export const MAX_TRANSCRIPT_TEXT_LENGTH = 1_500_000;
 export const MAX_BOOKMARK_COUNT = 1_000;
 export const MAX_ASK_SEGMENT_COUNT = 20;
 export const MAX_QUESTION_LENGTH = 500;

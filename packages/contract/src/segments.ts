@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { languageSchema } from './capabilities';
-import { MAX_SEGMENT_COUNT, MAX_SEGMENT_TEXT_LENGTH } from './limits';
+import { MAX_SEGMENT_COUNT, MAX_SEGMENT_TEXT_LENGTH, MAX_TRANSCRIPT_TEXT_LENGTH } from './limits';
 
 const MAX_SPEAKER_LABEL_LENGTH = 200;
 
@@ -16,8 +16,19 @@ export const sourceSegmentSchema = z.object({
 });
 export type SourceSegment = z.infer<typeof sourceSegmentSchema>;
 
+function getTotalTextLength(segments: SourceSegment[]): number {
+  return segments.reduce((totalLength, { text }) => totalLength + text.length, 0);
+}
+
 export const sourceTranscriptSchema = z.object({
   language: languageSchema,
-  segments: z.array(sourceSegmentSchema).min(1).max(MAX_SEGMENT_COUNT),
+  segments: z
+    .array(sourceSegmentSchema)
+    .min(1)
+    .max(MAX_SEGMENT_COUNT)
+    .refine(
+      (segments) => getTotalTextLength(segments) <= MAX_TRANSCRIPT_TEXT_LENGTH,
+      `segments must hold at most ${MAX_TRANSCRIPT_TEXT_LENGTH} characters of text`,
+    ),
 });
 export type SourceTranscript = z.infer<typeof sourceTranscriptSchema>;

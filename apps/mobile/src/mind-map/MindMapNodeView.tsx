@@ -71,7 +71,7 @@ export function MindMapNodeView({ layout, isExpanded, onPress, onToggle }: MindM
       </Pressable>
       {isCollapsible && (
         <IconButton
-          icon={isExpanded ? 'back' : 'forward'}
+          icon={isExpanded ? 'chevronLeft' : 'forward'}
           size={16}
           color="secondaryText"
           accessibilityLabel={`${isExpanded ? 'Collapse' : 'Expand'} ${node.label}`}
