@@ -201,7 +201,7 @@ CREATE TABLE `segments` (
 	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `segments_by_recording` ON `segments` (`recording_id`,`position`);--> statement-breakpoint
+CREATE INDEX `segments_by_recording` ON `segments` (`recording_id`,`position`,`search_text`);--> statement-breakpoint
 CREATE TABLE `speaker_samples` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recording_id` text NOT NULL,

@@ -2,7 +2,7 @@ import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { defineTimestampColumn } from './columns';
 
-/** One row for each capture whose source files (ADTS, or live parts) are still on disk. */
+/** One row for each capture whose source files (ADTS, or a live journal) are still on disk. */
 export const captureSources = sqliteTable('capture_sources', {
   /** Not a foreign key: the files of a deleted recording must still be found and deleted. */
   recordingId: text().primaryKey(),

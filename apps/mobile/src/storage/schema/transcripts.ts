@@ -20,7 +20,10 @@ export const segments = sqliteTable(
     translatedText: text(),
     edited: defineBooleanColumn(false),
   },
-  (table) => [index('segments_by_recording').on(table.recordingId, table.position)],
+  // With `searchText` in the index, a search scans the index without reading the rows.
+  (table) => [
+    index('segments_by_recording').on(table.recordingId, table.position, table.searchText),
+  ],
 );
 export type Segment = typeof segments.$inferSelect;
 
