@@ -1,0 +1,24 @@
+/** Entry point of the child process that translates in one direction for `createTranslator`. */
+import { listTranslationModels } from '../models/model-paths';
+import { serveParentProcess } from '../speech/rpc-process';
+import { loadBergamotModel } from './bergamot';
+
+export type TranslationProcessFunctions = typeof processFunctions;
+
+const [modelDirectory = '', src = '', dst = ''] = process.argv.slice(2);
+const model = listTranslationModels(modelDirectory).find(
+  (candidate) => candidate.src === src && candidate.dst === dst,
+);
+if (!model) {
+  throw new RangeError(`No model from "${src}" to "${dst}" is installed in ${modelDirectory}`);
+}
+const translateTextPromise = loadBergamotModel(model);
+
+const processFunctions = {
+  async translateText(text: string) {
+    const translateText = await translateTextPromise;
+    return translateText(text);
+  },
+};
+
+serveParentProcess(processFunctions);
