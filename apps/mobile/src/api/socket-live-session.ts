@@ -78,7 +78,7 @@ export function openSocketLiveSession(
       onLine(message);
     }
   };
-  // Every error event is followed by a close event.
+  socket.onerror = () => endSession(getConnectionFailure());
   socket.onclose = ({ code }) => {
     const isComplete = code === LIVE_CLOSE_CODES.finished && resolveFinish !== undefined;
     endSession(isComplete ? null : (FAILURES_BY_CLOSE_CODE[code] ?? getConnectionFailure()));

@@ -67,7 +67,8 @@ async function activateAudioSession(): Promise<void> {
   AudioManager.setAudioSessionOptions({
     iosCategory: 'playAndRecord',
     iosMode: 'default',
-    iosOptions: ['defaultToSpeaker', 'allowBluetoothHFP'],
+    // Only a mixable session survives another app's audio, and resumes in the background.
+    iosOptions: ['mixWithOthers', 'defaultToSpeaker', 'allowBluetoothHFP'],
     iosAllowHaptics: true,
   });
   // On Android an interruption is only the loss of audio focus, which does not affect capture.
