@@ -14,7 +14,6 @@ const CHUNK_HEADERS = { ...TUS_HEADERS, 'Content-Type': 'application/offset+octe
 const MIN_CHUNK_SIZE_BYTES = 64 * 1024;
 /** React Native encodes a request body as Base64 on the JavaScript thread, which blocks touches. */
 const MAX_CHUNK_SIZE_BYTES = 2 * 1024 ** 2;
-const MAX_CHUNK_GROWTH_FACTOR = 8;
 /** A chunk still fits the timeout when the link becomes six times slower. */
 const TARGET_CHUNK_DURATION_MS = REQUEST_TIMEOUT_MS / 6;
 
@@ -28,8 +27,7 @@ interface Upload {
 
 /** Returns the size of the chunk that follows one of `sizeBytes` that took `durationMs`. */
 export function getNextChunkSizeBytes(sizeBytes: number, durationMs: number): number {
-  const growthFactor = Math.min(MAX_CHUNK_GROWTH_FACTOR, TARGET_CHUNK_DURATION_MS / durationMs);
-  const targetSizeBytes = Math.round(sizeBytes * growthFactor);
+  const targetSizeBytes = Math.round((sizeBytes * TARGET_CHUNK_DURATION_MS) / durationMs);
   return Math.min(MAX_CHUNK_SIZE_BYTES, Math.max(MIN_CHUNK_SIZE_BYTES, targetSizeBytes));
 }
 

@@ -12,6 +12,7 @@ const FIRST_POLL_INTERVAL_MS = 200;
 const MAX_POLL_INTERVAL_MS = 3_000;
 /** A result is noticed at most about 10 % later than the server finished it. */
 const POLL_INTERVAL_GROWTH_FACTOR = 1.1;
+const UNSPECIFIED_ERROR = { code: 'internal_error', message: '' };
 
 interface RequestContext extends Omit<JobContext, 'requestResult' | 'commitResult'> {
   conditions: RunConditions;
@@ -61,9 +62,9 @@ export async function requestResult<Result extends object>(
     state = await pollServerJob(context, reply.jobId);
   }
 
-  if (state.error) {
+  if (state.status === 'failed') {
     await detachServerResource(database, resourceKey);
-    throw new UserFacingError(getErrorDetailMessage(state.error));
+    throw new UserFacingError(getErrorDetailMessage(state.error ?? UNSPECIFIED_ERROR));
   }
   // A text generation nests its result; a transcription's fields are part of the state.
   return schema.parse(state.result ?? state);
