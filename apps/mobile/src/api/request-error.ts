@@ -1,5 +1,6 @@
 import { errorResponseSchema } from '@earmark/contract/errors';
-import { isAxiosError } from 'axios';
+import { type AxiosError, isAxiosError } from 'axios';
+import { z } from 'zod';
 
 export type RequestFailure =
   /** No reply arrived: the phone is offline, the server is down or the connection dropped. */
@@ -36,6 +37,17 @@ export function classifyErrorResponse(
   };
 }
 
+/** React Native on Android reports OkHttp's call timeout as a network error with this text. */
+const androidTimeoutRequestSchema = z.object({ responseText: z.literal('timeout') });
+
+function isTimeout({ code, request }: AxiosError): boolean {
+  return (
+    code === 'ECONNABORTED' ||
+    code === 'ETIMEDOUT' ||
+    androidTimeoutRequestSchema.safeParse(request).success
+  );
+}
+
 /** Wraps an axios error in a `RequestError`; returns any other error unchanged. */
 export function convertAxiosError(error: unknown): unknown {
   if (!isAxiosError<unknown>(error)) {
@@ -48,10 +60,9 @@ export function convertAxiosError(error: unknown): unknown {
   if (error.code === 'ERR_CANCELED') {
     return new RequestError({ kind: 'cancelled' });
   }
-  const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
   // The axios error holds the token in its request headers, so only its message is kept.
   return new RequestError(
-    { kind: isTimeout ? 'timeout' : 'unreachable' },
+    { kind: isTimeout(error) ? 'timeout' : 'unreachable' },
     { cause: error.message },
   );
 }
