@@ -43,22 +43,22 @@ function parseFormat(header: Uint8Array): AdtsFormat | null {
   if (header.length < HEADER_SIZE_BYTES) {
     return null;
   }
-  const bits = createView(header).getUint32(0);
-  const hasSyncWord = bits >>> 20 === 0xfff;
-  const layer = (bits >>> 17) & 0b11;
-  const hasCrc = ((bits >>> 16) & 1) === 0;
-  const sampleRateIndex = (bits >>> 10) & 0b1111;
+  const headerWord = createView(header).getUint32(0);
+  const hasSyncWord = headerWord >>> 20 === 0xfff;
+  const layer = (headerWord >>> 17) & 0b11;
+  const hasCrc = ((headerWord >>> 16) & 1) === 0;
+  const sampleRateIndex = (headerWord >>> 10) & 0b1111;
   const sampleRateHz = SAMPLE_RATES_HZ[sampleRateIndex];
   if (!hasSyncWord || layer !== 0 || sampleRateHz === undefined) {
     return null;
   }
   return {
-    fixedHeaderBits: bits >>> 4,
+    fixedHeaderBits: headerWord >>> 4,
     headerSizeBytes: HEADER_SIZE_BYTES + (hasCrc ? CRC_SIZE_BYTES : 0),
-    objectType: ((bits >>> 14) & 0b11) + 1,
+    objectType: ((headerWord >>> 14) & 0b11) + 1,
     sampleRateIndex,
     sampleRateHz,
-    channelCount: (bits >>> 6) & 0b111,
+    channelCount: (headerWord >>> 6) & 0b111,
   };
 }
 

@@ -94,7 +94,7 @@ test('finds the frames on both sides of arbitrary damage', async () => {
   await fc.assert(
     fc.asyncProperty(fc.uint8Array({ maxLength: 4096, size: 'max' }), async (damage) => {
       const index = await indexBytes(Buffer.concat([SHORT_ADTS_BYTES, damage, SHORT_ADTS_BYTES]));
-      expect(index.payloadSizes).toEqual([...payloadSizes, ...payloadSizes]);
+      expect([...index.payloadSizes]).toEqual([...payloadSizes, ...payloadSizes]);
     }),
     { seed: 3, numRuns: 50 },
   );

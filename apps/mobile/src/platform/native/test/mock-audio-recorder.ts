@@ -63,6 +63,11 @@ export function createMockAudioRecorder() {
       return { remove: () => (statusListener = null) };
     },
 
+    beginIosCall() {
+      recorder.isMicrophoneAvailable = false;
+      recorder.pause();
+    },
+
     /** Ends the recording on the native side. */
     finishNatively(event: Partial<RecordingStatus> = {}) {
       resetState();
