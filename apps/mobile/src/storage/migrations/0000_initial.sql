@@ -22,6 +22,20 @@ CREATE TABLE `answers` (
 );
 --> statement-breakpoint
 CREATE INDEX `answers_by_scope` ON `answers` (`scope_recording_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `staged_files` (
+	`path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `staged_rows` (
+	`table_name` text NOT NULL,
+	`rows_json` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `unfinished_backups` (
+	`uri` text PRIMARY KEY NOT NULL,
+	`file_name` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `capture_sources` (
 	`recording_id` text PRIMARY KEY NOT NULL,
 	`replaced_at` integer
