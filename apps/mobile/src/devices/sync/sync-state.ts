@@ -2,7 +2,7 @@ import type { DeviceFile } from '@/platform/device-link';
 
 const ACTIVE_PHASES = ['connecting', 'checking', 'downloading'] as const;
 
-export interface FileFailure {
+interface FileFailure {
   file: DeviceFile;
   message: string;
 }
