@@ -118,7 +118,8 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
         abortController.abort();
       }
     }
-    if (isStarted) {
+    // A job that started offline would run ahead of a prerequisite that is queued after it.
+    if (isStarted && networkMonitor.isOnline()) {
       for (const job of selectStartableJobs(pendingJobs, [...abortControllers.keys()], handlers)) {
         startJob(job).catch(logQueueError);
       }
@@ -153,10 +154,11 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
     }
   }
 
-  function storeNetworkState() {
+  function applyNetworkState() {
     const isOnline = networkMonitor.isOnline();
     store.setState({ isOnline });
     conditions.setState({ isOnline });
+    requestScheduling();
   }
 
   function stop() {
@@ -171,11 +173,10 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
       isStarted = true;
       unsubscribeFunctions = [
         library.subscribeToChanges(handleTableChanges),
-        networkMonitor.subscribe(storeNetworkState),
+        networkMonitor.subscribe(applyNetworkState),
         conditions.subscribe(requestRelease),
       ];
-      storeNetworkState();
-      requestScheduling();
+      applyNetworkState();
     },
     stop,
     setInForeground: (isInForeground) => conditions.setState({ isInForeground }),
