@@ -16,6 +16,11 @@ export async function getSummary(database: Database, recordingId: string): Promi
   );
 }
 
+export function getSummarySearchText(body: string): string {
+  const blocks = parseSummaryBody({ body, itemStartTimesMs: [] });
+  return foldSearchText(blocks.map((block) => block.text).join('\n'));
+}
+
 /** Replaces the summary of the snapshot's recording, and merges its action items. */
 export async function saveSummary(
   transaction: Database,
@@ -24,14 +29,13 @@ export async function saveSummary(
   { body, keyPoints, lineReferences, actionItems }: SummaryResponse,
 ): Promise<void> {
   const itemStartTimesMs = lineReferences.map(({ segmentIds }) => getStartMs(segmentIds[0]));
-  const blocks = parseSummaryBody({ body, itemStartTimesMs });
   const summary = {
     recordingId: recording.id,
     template,
     body,
     keyPoints,
     itemStartTimesMs,
-    searchText: foldSearchText(blocks.map((block) => block.text).join('\n')),
+    searchText: getSummarySearchText(body),
     generatedAt: new Date(),
     transcriptVersion: recording.transcriptVersion,
   };
