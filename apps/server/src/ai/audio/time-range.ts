@@ -20,3 +20,19 @@ export function getEnclosingRange(ranges: TimeRange[]): TimeRange {
   }
   return { startMs: firstRange.startMs, endMs: lastRange.endMs };
 }
+
+/** Extends sorted `ranges` by `paddingMs` on both sides, within `bounds`, and joins those that meet. */
+export function padRanges(ranges: TimeRange[], paddingMs: number, bounds: TimeRange): TimeRange[] {
+  const paddedRanges: TimeRange[] = [];
+  for (const range of ranges) {
+    const startMs = Math.max(bounds.startMs, range.startMs - paddingMs);
+    const endMs = Math.min(bounds.endMs, range.endMs + paddingMs);
+    const previousRange = paddedRanges.at(-1);
+    if (previousRange && startMs <= previousRange.endMs) {
+      previousRange.endMs = endMs;
+    } else {
+      paddedRanges.push({ startMs, endMs });
+    }
+  }
+  return paddedRanges;
+}

@@ -30,6 +30,7 @@ const YEAR_PREPOSITIONS = new Set(['in', 'since', 'year']);
 const TIME_PREPOSITIONS = new Set(['at', 'by', 'until', 'till', 'before', 'after']);
 const MONTH_PATTERN =
   /^(january|february|march|april|may|june|july|august|september|october|november|december)$/;
+const WORDS_AFTER_VERB_DO = new Set(['not', 'i', 'you', 'we', 'they', 'have', 'it', 'so']);
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 /** Lower-case words without punctuation. `followingWords` ends where the phrase ends. */
@@ -146,6 +147,16 @@ function shouldStayWords(context: NumberContext): boolean {
   return isSingleDigit && !startsAmountRange && !isFollowedByDayPeriod(context);
 }
 
+/** After "million", the model often starts a "dollars" that was not spoken and emits only "do". */
+function isFollowedByUnitFragment({ numberWords, followingWords }: NumberContext): boolean {
+  const [nextWord, wordAfterNext = ''] = followingWords;
+  return (
+    WRITTEN_SCALES.has(numberWords.at(-1) ?? '') &&
+    nextWord === 'do' &&
+    !WORDS_AFTER_VERB_DO.has(wordAfterNext)
+  );
+}
+
 function matchNumber(context: NumberContext): WordReplacement | undefined {
   if (AMOUNT_UNITS.has(context.followingWords[0] ?? '')) {
     return matchAmount(context);
@@ -158,7 +169,8 @@ function matchNumber(context: NumberContext): WordReplacement | undefined {
     formatYear(context) ??
     formatOrdinal(context) ??
     formatQuantity(context.numberWords);
-  return text ? { text, wordCount: context.numberWords.length } : undefined;
+  const wordCount = context.numberWords.length + (isFollowedByUnitFragment(context) ? 1 : 0);
+  return text ? { text, wordCount } : undefined;
 }
 
 /** A run of number words that is not one number ("fifty fifty", "twenty four seven") is left whole. */

@@ -1,6 +1,13 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import sherpaOnnx from 'sherpa-onnx-node';
 
 import { convertSampleCountToMs, SAMPLE_RATE_HZ } from '../audio/pcm';
+import { runInTemporaryDirectory } from '../audio/temporary-directory';
+import type { RecognitionModel } from '../models/model-paths';
+import { BLANK_TOKEN, createDecodingGraph } from './decoding-graph';
+import { serializeFst } from './fst';
 import type { Word } from './word';
 
 /** One encoder frame. The model drops the final punctuation mark unless the input is whole frames. */
@@ -10,11 +17,9 @@ const FEATURE_COUNT = 80;
 const TOKEN_DELAY_MS = 80;
 /** The model reports no token end, so a word is taken to end this long after its last token starts. */
 const LAST_TOKEN_DURATION_MS = 320;
-
-export interface RecognizerFiles {
-  modelPath: string;
-  tokensPath: string;
-}
+/** The number of paths through the decoding graph that are kept at each frame. */
+const MAX_ACTIVE_PATH_COUNT = 50;
+const NON_TEXT_TOKENS = [BLANK_TOKEN, '<unk>'];
 
 export interface Recognizer {
   /**
@@ -54,18 +59,39 @@ function groupTokensIntoWords(tokens: Token[], durationMs: number): Word[] {
     }));
 }
 
-export async function createRecognizer(
-  files: RecognizerFiles,
-  threadCount = 1,
-): Promise<Recognizer> {
-  const recognizer = await sherpaOnnx.OfflineRecognizer.createAsync({
+/** Without `graphPath`, the recognizer takes the most probable token of each frame. */
+export function loadNativeRecognizer(model: RecognitionModel, threadCount: number, graphPath = '') {
+  return sherpaOnnx.OfflineRecognizer.createAsync({
     featConfig: { sampleRate: SAMPLE_RATE_HZ, featureDim: FEATURE_COUNT },
     modelConfig: {
-      nemoCtc: { model: files.modelPath },
-      tokens: files.tokensPath,
+      nemoCtc: { model: model.modelPath },
+      tokens: model.tokensPath,
       numThreads: threadCount,
     },
+    ctcFstDecoderConfig: { graph: graphPath, maxActive: MAX_ACTIVE_PATH_COUNT },
   });
+}
+
+async function loadEnglishRecognizer(model: RecognitionModel, threadCount: number) {
+  const tokenLines = (await readFile(model.tokensPath, 'utf8')).trim().split('\n');
+  const graphBytes = serializeFst(
+    createDecodingGraph(tokenLines.map((line) => line.replace(/ \d+$/, ''))),
+  );
+  // The library reads a graph only from a file.
+  return runInTemporaryDirectory(async (directory) => {
+    const graphPath = join(directory, 'english.fst');
+    await writeFile(graphPath, graphBytes);
+    return loadNativeRecognizer(model, threadCount, graphPath);
+  });
+}
+
+export async function createRecognizer(
+  model: RecognitionModel,
+  threadCount = 1,
+): Promise<Recognizer> {
+  const recognizer = model.languages.includes('en')
+    ? await loadEnglishRecognizer(model, threadCount)
+    : await loadNativeRecognizer(model, threadCount);
 
   return {
     async recognizeWords(samples) {
@@ -80,10 +106,12 @@ export async function createRecognizer(
       const stream = recognizer.createStream();
       stream.acceptWaveform({ samples: paddedSamples, sampleRate: SAMPLE_RATE_HZ });
       const result = await recognizer.decodeAsync(stream);
-      const tokens = result.tokens.map((text, index) => ({
-        text: text.replace('<unk>', ''),
-        startMs: Math.max(0, Math.round((result.timestamps[index] ?? 0) * 1000) - TOKEN_DELAY_MS),
-      }));
+      const tokens = result.tokens
+        .map((text, index) => ({
+          text,
+          startMs: Math.max(0, Math.round((result.timestamps[index] ?? 0) * 1000) - TOKEN_DELAY_MS),
+        }))
+        .filter((token) => !NON_TEXT_TOKENS.includes(token.text));
       return groupTokensIntoWords(tokens, convertSampleCountToMs(samples.length));
     },
   };

@@ -17,6 +17,7 @@ declare module 'sherpa-onnx-node' {
   interface OfflineRecognizerConfig {
     featConfig: { sampleRate: number; featureDim: number };
     modelConfig: { nemoCtc: { model: string }; tokens: string; numThreads: number };
+    ctcFstDecoderConfig: { graph: string; maxActive: number };
   }
 
   interface OfflineRecognizer {

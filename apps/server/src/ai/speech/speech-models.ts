@@ -49,19 +49,13 @@ export async function loadSpeechModels(
 
   return {
     createSession(signal) {
-      // A session puts at most `coreCount` tasks in the shared first-in, first-out queue, so
-      // sessions take turns however much work each has left.
-      const limitSession = pLimit(coreCount);
-      function scheduleTask<Result>(
-        readSamples: ReadSamples,
-        runModel: (samples: Float32Array) => Promise<Result>,
-      ): Promise<Result> {
-        return limitSession(() =>
-          limitToCores(async () => {
-            signal.throwIfAborted();
-            return runModel(await readSamples());
-          }),
-        );
+      // A session keeps few tasks in the shared first-in, first-out queues, so sessions take turns
+      // however much work each has left.
+      const limitRecognition = pLimit(coreCount);
+      const limitEmbedding = pLimit(coreCount);
+      function readUnlessAborted(readSamples: ReadSamples): Promise<Float32Array> {
+        signal.throwIfAborted();
+        return readSamples();
       }
 
       return {
@@ -71,10 +65,14 @@ export async function loadSpeechModels(
           if (!recognizer) {
             throw new RangeError(`No recognition model is installed for language "${language}"`);
           }
-          return scheduleTask(readSamples, (samples) => recognizer.recognizeWords(samples));
+          return limitRecognition(() =>
+            limitToCores(async () =>
+              recognizer.recognizeWords(await readUnlessAborted(readSamples)),
+            ),
+          );
         },
         computeEmbedding: (readSamples) =>
-          scheduleTask(readSamples, (samples) => embeddingPool.run(samples)),
+          limitEmbedding(async () => embeddingPool.run(await readUnlessAborted(readSamples))),
       };
     },
   };

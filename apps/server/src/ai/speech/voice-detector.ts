@@ -3,9 +3,11 @@ import { accessSync } from 'node:fs';
 import sherpaOnnx from 'sherpa-onnx-node';
 
 import { concatenateSamples, convertMsToSampleCount, SAMPLE_RATE_HZ } from '../audio/pcm';
+import type { TimeRange } from '../audio/time-range';
 
 export const VOICE_FRAME_MS = 32;
 const FRAME_SAMPLE_COUNT = convertMsToSampleCount(VOICE_FRAME_MS);
+const DELAY_FRAME_COUNT = 2;
 /** Silero's default of 0.5 misses quiet and distant speech. */
 const SPEECH_PROBABILITY_THRESHOLD = 0.3;
 /** Turns off the library's own smoothing; it treats 0 as "use the default". */
@@ -19,6 +21,12 @@ export interface VoiceDetector {
    * is reported two to three frames after it starts.
    */
   detectSpeechFrames(samples: Float32Array): boolean[];
+}
+
+/** Returns the audio that the detector's result number `frameIndex` describes. */
+export function getFrameRange(frameIndex: number): TimeRange {
+  const startMs = (frameIndex - DELAY_FRAME_COUNT) * VOICE_FRAME_MS;
+  return { startMs, endMs: startMs + VOICE_FRAME_MS };
 }
 
 /** Creates a detector for one audio stream. */

@@ -7,7 +7,7 @@ export function createWordFormatter(
   language: string,
   vocabularyTerms: string[],
 ): (words: Word[]) => Word[] {
-  const correctVocabulary = createVocabularyCorrector(vocabularyTerms);
+  const correctVocabulary = createVocabularyCorrector(language, vocabularyTerms);
   if (language !== 'en') {
     return correctVocabulary;
   }

@@ -6,6 +6,9 @@ export interface Word extends TimeRange {
 }
 
 const TRAILING_PUNCTUATION_PATTERN = /[.,?!]*$/;
+/** When choosing where to split, a boundary counts as a pause of this length. */
+const WORD_BOUNDARY_MS = 200;
+const COMMA_BOUNDARY_MS = 700;
 
 export function getTrailingPunctuation(text: string): string {
   return TRAILING_PUNCTUATION_PATTERN.exec(text)?.[0] ?? '';
@@ -51,4 +54,43 @@ export function replaceWordSpans(
     index += span.length;
   }
   return outputWords;
+}
+
+/** Splits `words` between each two neighbours for which `isBoundary` holds. */
+export function splitWords<Item extends Word>(
+  words: Item[],
+  isBoundary: (word: Item, nextWord: Item) => boolean,
+): Item[][] {
+  const groups: Item[][] = [];
+  let group: Item[] = [];
+  words.forEach((word, index) => {
+    const nextWord = words[index + 1];
+    group.push(word);
+    if (!nextWord || isBoundary(word, nextWord)) {
+      groups.push(group);
+      group = [];
+    }
+  });
+  return groups;
+}
+
+/** Splits `words` at pauses and commas near the middle until no part exceeds `maxDurationMs`. */
+export function splitWordsByDuration<Item extends Word>(
+  words: Item[],
+  maxDurationMs: number,
+): Item[][] {
+  const { startMs, endMs } = getEnclosingRange(words);
+  if (words.length === 1 || endMs - startMs <= maxDurationMs) {
+    return [words];
+  }
+  const scores = words.slice(0, -1).map((word, index) => {
+    const pauseMs = (words[index + 1]?.startMs ?? word.endMs) - word.endMs;
+    const shorterPartMs = Math.min(word.endMs - startMs, endMs - word.endMs - pauseMs);
+    const boundaryMs = word.text.endsWith(',') ? COMMA_BOUNDARY_MS : WORD_BOUNDARY_MS;
+    return (pauseMs + boundaryMs) * shorterPartMs;
+  });
+  const splitIndex = scores.indexOf(Math.max(...scores)) + 1;
+  return [words.slice(0, splitIndex), words.slice(splitIndex)].flatMap((part) =>
+    splitWordsByDuration(part, maxDurationMs),
+  );
 }
