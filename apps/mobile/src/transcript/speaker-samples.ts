@@ -11,7 +11,7 @@ import { getAdditionErrorMessage } from '@/voiceprints/voiceprint-library';
 
 export type StoredSpeakerSample = typeof speakerSamples.$inferSelect;
 
-function getSampleDirectory({ sampleDirectory }: Library, recordingId: string): string {
+export function getSampleDirectory({ sampleDirectory }: Library, recordingId: string): string {
   return `${sampleDirectory}/${recordingId}`;
 }
 

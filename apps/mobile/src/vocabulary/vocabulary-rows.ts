@@ -5,7 +5,7 @@ import { UserFacingError } from '@/platform/user-facing-error';
 import type { Database } from '@/storage/database';
 import { vocabularyTerms } from '@/storage/schema/vocabulary';
 
-function getTermKey(term: string): string {
+export function getTermKey(term: string): string {
   return term.toLowerCase();
 }
 
