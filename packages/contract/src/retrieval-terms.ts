@@ -63,7 +63,7 @@ const BASE_FORMS = new Map(
 
 /** Thai, kana and Han, which are written without spaces. */
 const UNSPACED_RUN_PATTERN = /([\u0E00-\u0E7F\u3040-\u30FF\u3400-\u9FFF]+)/;
-const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:'[a-z]+)?/gu;
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:'[a-z]+)?|[$€£]/gu;
 /** "l.c.d." or "l_c_d_". */
 const SPELLED_ACRONYM_PATTERN = /\b(?:[a-z][._]){2,}/g;
 

@@ -6,7 +6,7 @@ import {
   type TermMatch,
 } from './retrieval-passages';
 import { parseQuestion, type Query, type QuestionIntent } from './retrieval-query';
-import { rankSegments } from './retrieval-ranking';
+import { rankSegments, selectDiverse, SYNONYM_WEIGHT } from './retrieval-ranking';
 import { extractTerms } from './retrieval-terms';
 import { foldSearchText } from './search-text';
 import type { SourceSegment } from './segments';
@@ -14,6 +14,7 @@ import type { SourceSegment } from './segments';
 export type { SegmentRange, TermMatch };
 
 const MAX_SEARCH_TERM_COUNT = 8;
+const CUE_IMPORTANCE = 0.2;
 const REPLY_SEGMENT_COUNT = 2;
 /** The best matches bring their next segment, which often continues with "It is…" or "They…". */
 const CONTINUED_MATCH_COUNT = 3;
@@ -22,7 +23,7 @@ const CONTINUED_MATCH_COUNT = 3;
 const INTENT_CUES: Record<QuestionIntent, string[]> = {
   actions: ["i'll ", ' will ', 'need to', 'have to', 'can you', 'please', 'remind', 'remember to'],
   decisions: ['decid', 'decision', 'agree', 'go with', 'going with', 'go for', 'settle', 'approv'],
-  overview: ['today', 'talk about', 'agenda', 'goal', 'important', 'decid', 'need to', 'the '],
+  overview: ['the ', 'today', 'talk about', 'agenda', 'goal', 'important', 'decid', 'need to'],
   fact: [],
 };
 
@@ -39,23 +40,36 @@ export interface SegmentStore {
   loadRanges(ranges: SegmentRange[]): Promise<PositionedSegment[]>;
 }
 
-function getSearchTerms({ keywords, intent }: Query): string[] {
-  if (keywords.length === 0) {
-    return INTENT_CUES[intent];
-  }
+function getSearchTerms({
+  keywords,
+  sourceTerms,
+  intent,
+}: Query): { prefix: string; importance: number }[] {
   // Longer words tend to be rarer, so they are the ones to keep.
-  return keywords
-    .map(({ prefix }) => prefix)
-    .sort((left, right) => right.length - left.length)
-    .slice(0, MAX_SEARCH_TERM_COUNT);
+  const sortedKeywords = [...keywords].sort(
+    (left, right) => right.importance - left.importance || right.prefix.length - left.prefix.length,
+  );
+  const synonyms = sortedKeywords.flatMap((keyword) =>
+    keyword.synonyms.map(({ prefix }) => ({
+      prefix,
+      importance: keyword.importance * SYNONYM_WEIGHT,
+    })),
+  );
+  // The only keyword of "What did Ana say?" may be a speaker label that nobody says aloud.
+  const needsCues =
+    intent === 'actions' || keywords.every(({ term }) => sourceTerms.includes(term));
+  const cues = needsCues
+    ? INTENT_CUES[intent].map((prefix) => ({ prefix, importance: CUE_IMPORTANCE }))
+    : [];
+  return [...sortedKeywords, ...synonyms, ...cues].slice(0, MAX_SEARCH_TERM_COUNT);
 }
 
 /** Ranks for a question without a subject: by the intent's cues, then by amount of content. */
 function rankByCues({ intent, speakerLabels }: Query, segments: PositionedSegment[]) {
+  // A speaker's tasks are often assigned by someone else.
+  const isAnySpeaker = speakerLabels.length === 0 || intent === 'actions';
   return segments
-    .filter(
-      ({ speakerLabel }) => speakerLabels.length === 0 || speakerLabels.includes(speakerLabel),
-    )
+    .filter(({ speakerLabel }) => isAnySpeaker || speakerLabels.includes(speakerLabel))
     .map((segment) => {
       const foldedText = foldSearchText(segment.text);
       const cueCount = INTENT_CUES[intent].filter((cue) => foldedText.includes(cue)).length;
@@ -68,15 +82,19 @@ function rankByCues({ intent, speakerLabels }: Query, segments: PositionedSegmen
 function rankByKeywords(
   query: Query,
   segments: PositionedSegment[],
-  weightsByPrefix: Map<string, number>,
+  rarityByPrefix: Map<string, number>,
 ): PositionedSegment[] {
-  const unsearchedWeight = Math.min(...weightsByPrefix.values());
-  const weightsByTerm = new Map(
-    query.keywords.map(({ term, prefix }) => [term, weightsByPrefix.get(prefix)]),
+  // A named speaker's reaction to a subject often does not repeat its keywords.
+  const matches = rankSegments(
+    query,
+    segments,
+    ({ prefix }) => rarityByPrefix.get(prefix) ?? 1,
+  ).filter(
+    ({ segment, keywordCounts }) =>
+      keywordCounts.some((count) => count > 0) ||
+      (query.speakerLabels.includes(segment.speakerLabel) && extractTerms(segment.text).length > 1),
   );
-  return rankSegments(query, segments, (term) => weightsByTerm.get(term) ?? unsearchedWeight)
-    .filter(({ matchedTerms }) => matchedTerms.length > 0)
-    .map(({ segment }) => segment);
+  return selectDiverse(matches, MAX_ASK_SEGMENT_COUNT).map(({ segment }) => segment);
 }
 
 /** Returns the best matches, each followed by the reply to it if it asks a question. */
@@ -108,23 +126,26 @@ export async function retrieveSegments(
   store: SegmentStore,
 ): Promise<SourceSegment[]> {
   const searchTerms = getSearchTerms(parseQuestion(question));
-  const matches = searchTerms.length > 0 ? await store.findTermMatches(searchTerms) : [];
+  const prefixes = searchTerms.map(({ prefix }) => prefix);
+  const matches = prefixes.length > 0 ? await store.findTermMatches(prefixes) : [];
   if (matches.length === 0) {
     return [];
   }
 
   const segmentCount = await store.countSegments();
-  const weightedTerms = searchTerms.map(
-    (term, termIndex) => [term, getInverseFrequency(matches, termIndex, segmentCount)] as const,
+  const rarityByPrefix = new Map(
+    prefixes.map((prefix, index) => [prefix, getInverseFrequency(matches, index, segmentCount)]),
   );
-  const termWeights = weightedTerms.map(([, weight]) => weight);
+  const termWeights = searchTerms.map(
+    ({ prefix, importance }) => importance * (rarityByPrefix.get(prefix) ?? 0),
+  );
   const segments = await store.loadRanges(findPassages(matches, termWeights));
 
   const speakerLabels = segments.map(({ speakerLabel }) => speakerLabel);
   const query = parseQuestion(question, speakerLabels);
   const rankedSegments =
     query.keywords.length > 0
-      ? rankByKeywords(query, segments, new Map(weightedTerms))
+      ? rankByKeywords(query, segments, rarityByPrefix)
       : rankByCues(query, segments);
   return selectWithReplies(rankedSegments, segments).map(({ position, ...segment }) => segment);
 }

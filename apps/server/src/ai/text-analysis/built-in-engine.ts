@@ -21,12 +21,15 @@ interface ThreadRequest {
 }
 
 function createThreadPool(minThreads: number): Piscina<ThreadRequest, unknown> {
-  return new Piscina({
+  const pool = new Piscina<ThreadRequest, unknown>({
     filename: new URL('./thread-entry.js', import.meta.url).href,
     minThreads,
     maxThreads: Math.max(minThreads, Math.ceil(availableParallelism() / 2)),
     idleTimeout: IDLE_THREAD_TIMEOUT_MS,
   });
+  // Without a listener, the failure of an idle thread would end the process.
+  pool.on('error', (error: Error) => process.emitWarning(error));
+  return pool;
 }
 
 /**

@@ -1,17 +1,14 @@
-import { askRequestSchema, type AskResponse } from '@earmark/contract/answers';
-import { mindMapRequestSchema, type MindMapResponse } from '@earmark/contract/mind-maps';
-import { summaryRequestSchema, type SummaryResponse } from '@earmark/contract/summaries';
-import { z } from 'zod';
+import type { AskRequest, AskResponse } from '@earmark/contract/answers';
+import type { MindMapRequest, MindMapResponse } from '@earmark/contract/mind-maps';
+import type { SummaryRequest, SummaryResponse } from '@earmark/contract/summaries';
 
 import type { GenerationOptions, TextEngine } from './text-engine';
 
 /** A call of the text engine as JSON, so that a job can store it. */
-export const textTaskSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('summary'), request: summaryRequestSchema }),
-  z.object({ kind: z.literal('mindMap'), request: mindMapRequestSchema }),
-  z.object({ kind: z.literal('answer'), request: askRequestSchema }),
-]);
-export type TextTask = z.infer<typeof textTaskSchema>;
+export type TextTask =
+  | { kind: 'summary'; request: SummaryRequest }
+  | { kind: 'mindMap'; request: MindMapRequest }
+  | { kind: 'answer'; request: AskRequest };
 
 export function runTextTask(
   engine: TextEngine,

@@ -1,170 +1,107 @@
 import type { SourceSegment } from '@earmark/contract/segments';
 
-import type { TranscriptAnalysis } from '../analysis/analyze-transcript';
 import { findNounPhrases } from '../analysis/key-phrases';
 import { splitClauses } from '../statements/clauses';
-import { hasDanglingReference } from '../statements/grammar';
 import { trimClause } from '../statements/lead-ins';
 import { formatPhrase } from '../statements/note-text';
 import { listReplies } from '../statements/replies';
-import {
-  joinNormalForms,
-  listSegments,
-  listTerms,
-  type Statement,
-  type Word,
-} from '../statements/statement';
-import { createCuePattern } from '../statements/vocabulary';
-import { formatAssigneeName } from './assignees';
-import { DEADLINE_PATTERN } from './task-cues';
-import { findTaskMention, startsWithTaskVerb, type TaskMention } from './task-mentions';
+import { listSegments, listTerms, type Statement, type Word } from '../statements/statement';
+import { formatAssigneeName, formatVolunteerName } from './assignees';
+import { findTaskMention } from './task-mentions';
+import { findAcceptance, isRefused } from './task-replies';
+import { type Conversation, isClearTask, isLikelyTask } from './task-score';
+import { resolveObject } from './task-wording';
 
-const TASK_VERB_BONUS = 1.5;
-const DEADLINE_BONUS = 2;
-const ACCEPTANCE_BONUS = 1.5;
-/** Tasks are handed out as a conversation closes. */
-const CLOSING_BONUS = 1;
-const CLOSING_SHARE = 0.1;
-/** In a memo or a stand-up, nearly every "I'll" is a task; in a long discussion, few are. */
-const SHORT_RECORDING_BONUS = 1;
-const MAX_SHORT_RECORDING_WORD_COUNT = 800;
-const MIN_TASK_SCORE = 3;
-const MAX_TASK_WORD_COUNT = 32;
-
-const ACCEPTANCE_PATTERN = createCuePattern(`
-  i(?:'ll| will| can) (?:\\w+ ){1,3}?(?:it|that|this|them|those), will do, i'm on it, leave (?:it|that) (?:to|with) me
-`);
-const CONSENT_PATTERN = /^(?:sure|yes|yeah|yep|okay|ok|of course|no problem|absolutely)\b/;
-const REFUSAL_PATTERN =
-  /^(?:no(?! problem| worries)|nope|sorry|i (?:can't|cannot|won't)|i(?:'ve)? already)\b/;
+const REPLY_STATEMENT_COUNT = 2;
+/** These bound the work of merging when a transcript is little but tasks. */
+const MAX_COMPARED_TASK_COUNT = 200;
+const MAX_CITED_SEGMENT_COUNT = 4;
 
 export interface Task {
   text: string;
-  /** The task and any reply that accepted it, either of which may hold the deadline. */
-  deadlineText: string;
   assigneeName: string | undefined;
   statement: Statement;
+  /** The reply that took the task on; it may hold the deadline. */
+  acceptance: Statement | undefined;
   segments: SourceSegment[];
   terms: string[];
 }
 
-type Conversation = Pick<TranscriptAnalysis, 'statements' | 'speakerLabels' | 'wordCount'>;
-
-/** Replaces the pronoun of "send it" when the words before the task have just one noun phrase. */
-function resolveObject(task: Word[], precedingWords: Word[]): Word[] {
-  const [verb, pronoun, ...remainingWords] = task;
-  const [antecedent, ...otherPhrases] = findNounPhrases(precedingWords);
-  if (
-    !verb ||
-    !pronoun ||
-    !/^(?:it|them)$/.test(pronoun.normal) ||
-    !antecedent ||
-    otherPhrases.length > 0
-  ) {
-    return task;
-  }
-  const determiner = precedingWords[precedingWords.findIndex((word) => word === antecedent[0]) - 1];
-  if (!determiner || !/^(?:the|an?|our|my|your)$/.test(determiner.normal)) {
-    return task;
-  }
-  const object = [{ ...determiner, text: 'the' }, ...antecedent].map((word) => ({
-    ...word,
-    text: word.text.replace(/[.,?!]$/, ''),
-  }));
-  return [verb, ...object, ...remainingWords];
+/** Returns the words in which to look for what a pronoun of `clause` refers to. */
+function listAntecedentWords(
+  clause: Word[],
+  { words }: Statement,
+  previousStatement: Statement | undefined,
+): Word[] {
+  const earlierWords = words.slice(
+    0,
+    words.findIndex((word) => word === clause[0]),
+  );
+  return findNounPhrases(earlierWords).length > 0 ? earlierWords : (previousStatement?.words ?? []);
 }
 
-/** Returns the reply in which another speaker takes the task on. */
-function findAcceptance({ owner }: TaskMention, isRequest: boolean, replies: Statement[]) {
-  if (owner === 'speaker' || owner === 'subject') {
-    return undefined;
-  }
-  const consent =
-    isRequest && CONSENT_PATTERN.test(replies[0]?.cueText ?? '') ? replies[0] : undefined;
-  return replies.find(({ cueText }) => ACCEPTANCE_PATTERN.test(cueText)) ?? consent;
-}
-
-function getPositionBonus(statementIndex: number, { statements, wordCount }: Conversation): number {
-  if (wordCount <= MAX_SHORT_RECORDING_WORD_COUNT) {
-    return SHORT_RECORDING_BONUS;
-  }
-  return statementIndex >= statements.length * (1 - CLOSING_SHARE) ? CLOSING_BONUS : 0;
-}
-
-function createTask(
-  mention: TaskMention,
+function findClauseTask(
+  clause: Word[],
   statement: Statement,
   statementIndex: number,
   conversation: Conversation,
 ): Task | undefined {
   const { statements, speakerLabels } = conversation;
-  const wordsBefore = statement.words.slice(
-    0,
-    statement.words.findIndex((word) => mention.words.includes(word)),
-  );
-  const previousWords = statements[statementIndex - 1]?.words ?? [];
+  const mention = findTaskMention(trimClause(clause), statement.isQuestion, speakerLabels);
+  if (!mention) {
+    return undefined;
+  }
   const words = resolveObject(
     mention.words,
-    findNounPhrases(wordsBefore).length > 0 ? wordsBefore : previousWords,
+    listAntecedentWords(clause, statement, statements[statementIndex - 1]),
   );
-  const terms = listTerms(words);
-  const replies = listReplies(statements, statementIndex, 2);
-  const isRequest = mention.owner === 'addressee' && statement.isQuestion;
-  const isRefused = isRequest && REFUSAL_PATTERN.test(replies[0]?.cueText ?? '');
-  const isClear =
-    listTerms(words.slice(1)).length > 0 &&
-    !hasDanglingReference(words) &&
-    words.length <= MAX_TASK_WORD_COUNT;
-  if (isRefused || !isClear) {
+  const replies = listReplies(statements, statementIndex, REPLY_STATEMENT_COUNT);
+  const acceptance = findAcceptance(mention, statement, replies);
+  if (
+    isRefused(statement, replies) ||
+    !isClearTask(words, conversation) ||
+    !isLikelyTask(mention, acceptance !== undefined, statementIndex, conversation)
+  ) {
     return undefined;
   }
-
-  const acceptance = findAcceptance(mention, isRequest, replies);
-  const score =
-    mention.strength +
-    (startsWithTaskVerb(words) ? TASK_VERB_BONUS : 0) +
-    (DEADLINE_PATTERN.test(joinNormalForms(words)) ? DEADLINE_BONUS : 0) +
-    (acceptance ? ACCEPTANCE_BONUS : 0) +
-    getPositionBonus(statementIndex, conversation);
-  if (score < MIN_TASK_SCORE) {
-    return undefined;
-  }
-
-  const text = formatPhrase(words);
   const volunteer = mention.owner === 'speaker' ? statement : acceptance;
   return {
-    text,
-    deadlineText: `${text}. ${acceptance?.text ?? ''}`,
+    text: formatPhrase(words),
     assigneeName:
-      formatAssigneeName(mention.name, speakerLabels) ?? getVolunteerName(volunteer, speakerLabels),
+      formatAssigneeName(mention.name, speakerLabels) ??
+      formatVolunteerName(volunteer?.speakerLabel, speakerLabels),
     statement,
-    segments: [...new Set([...listSegments(mention.words), ...(acceptance?.segments ?? [])])],
-    terms,
+    acceptance,
+    segments: [...new Set([...listSegments(words), ...(acceptance?.segments ?? [])])],
+    terms: listTerms(words),
   };
 }
 
-/** "Speaker 1" tells the reader nothing when nobody else speaks. */
-function getVolunteerName(volunteer: Statement | undefined, speakerLabels: string[]) {
-  const label = volunteer?.speakerLabel ?? '';
-  const isSoleUnnamedSpeaker = speakerLabels.length === 1 && /^Speaker \d+$/.test(label);
-  return label === '' || isSoleUnnamedSpeaker ? undefined : label;
+function isSameTask(left: Task, right: Task): boolean {
+  return (
+    left.terms[0] === right.terms[0] &&
+    (!left.assigneeName || !right.assigneeName || left.assigneeName === right.assigneeName) &&
+    (left.terms.every((term) => right.terms.includes(term)) ||
+      right.terms.every((term) => left.terms.includes(term)))
+  );
 }
 
 /** Keeps the fullest wording of a task that is repeated, as in a closing recap. */
 function mergeRepeatedTasks(tasks: Task[]): Task[] {
   const mergedTasks: Task[] = [];
   for (const task of tasks) {
-    const earlierTask = mergedTasks.find(
-      ({ terms, assigneeName }) =>
-        terms[0] === task.terms[0] &&
-        (!assigneeName || !task.assigneeName || assigneeName === task.assigneeName) &&
-        (terms.every((term) => task.terms.includes(term)) ||
-          task.terms.every((term) => terms.includes(term))),
-    );
+    const earlierTask = mergedTasks
+      .slice(-MAX_COMPARED_TASK_COUNT)
+      .find((candidate) => isSameTask(candidate, task));
     if (earlierTask) {
       const fullerTask = task.terms.length > earlierTask.terms.length ? task : earlierTask;
-      const assigneeName = earlierTask.assigneeName ?? task.assigneeName;
-      mergedTasks[mergedTasks.indexOf(earlierTask)] = { ...fullerTask, assigneeName };
+      const segments = new Set([...fullerTask.segments, ...earlierTask.segments, ...task.segments]);
+      mergedTasks[mergedTasks.lastIndexOf(earlierTask)] = {
+        ...fullerTask,
+        assigneeName: earlierTask.assigneeName ?? task.assigneeName,
+        acceptance: earlierTask.acceptance ?? task.acceptance,
+        segments: [...segments].slice(0, MAX_CITED_SEGMENT_COUNT),
+      };
     } else {
       mergedTasks.push(task);
     }
@@ -175,16 +112,15 @@ function mergeRepeatedTasks(tasks: Task[]): Task[] {
 /** Returns the tasks of an English conversation, in spoken order. */
 export function findTasks(conversation: Conversation): Task[] {
   const tasks = conversation.statements.flatMap((statement, statementIndex) =>
-    splitClauses(statement.words).flatMap((clause) => {
-      const mention = findTaskMention(
-        trimClause(clause),
-        statement.isQuestion,
-        conversation.speakerLabels,
-      );
-      return (mention && createTask(mention, statement, statementIndex, conversation)) ?? [];
-    }),
+    splitClauses(statement.words).flatMap(
+      (clause) => findClauseTask(clause, statement, statementIndex, conversation) ?? [],
+    ),
   );
-  return mergeRepeatedTasks(tasks);
+  // "I'll do it" accepts the task before it and is not a second one.
+  const acceptances = new Set(tasks.map(({ acceptance }) => acceptance));
+  return mergeRepeatedTasks(
+    tasks.filter(({ statement }) => !(statement.isDependent && acceptances.has(statement))),
+  );
 }
 
 /** Returns `task` as a line of notes, with its assignee. */

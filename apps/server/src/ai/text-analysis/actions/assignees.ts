@@ -12,6 +12,7 @@ function isNameWord(word: Word): boolean {
   return (
     /^\p{Lu}\p{Ll}/u.test(word.text) &&
     (hasTag(word, 'PROPN') ||
+      word.text === 'Will,' ||
       (word.term !== undefined &&
         endsWithPause(word) &&
         !hasTag(word, 'ADV', 'ADJ', 'INTJ', 'NUM'))) &&
@@ -51,8 +52,11 @@ export function findResponsibleParty(subject: Word[], speakerLabels: string[]): 
   if (ROLE_PATTERN.test(subject.at(-1)?.normal ?? '')) {
     return takeLastWhile(subject, (word) => isNoun(word) || hasTag(word, 'ADJ'));
   }
-  const name = findTrailingName(subject);
-  return hasTag(subject.at(-name.length - 1), 'DET', 'ADP') ? [] : name;
+  // "Mark from sales"
+  const fromIndex = subject.findLastIndex(({ normal }) => normal === 'from');
+  const person = fromIndex > 0 ? subject.slice(0, fromIndex) : subject;
+  const name = findTrailingName(person);
+  return hasTag(person.at(-name.length - 1), 'DET', 'ADP') ? [] : name;
 }
 
 /** Returns the speaker label that `name` is a part of if there is just one, else the name itself. */
@@ -64,4 +68,14 @@ export function formatAssigneeName(name: Word[], speakerLabels: string[]): strin
     ` ${foldSearchText(label)} `.includes(` ${joinNormalForms(name)} `),
   );
   return matchingLabels.length === 1 ? matchingLabels[0] : formatPhrase(name);
+}
+
+/** Returns `speakerLabel`, unless it is "Speaker 1" and nobody else speaks. */
+export function formatVolunteerName(
+  speakerLabel: string | undefined,
+  speakerLabels: string[],
+): string | undefined {
+  const isSoleUnnamedSpeaker =
+    speakerLabels.length === 1 && /^Speaker \d+$/.test(speakerLabel ?? '');
+  return speakerLabel === '' || isSoleUnnamedSpeaker ? undefined : speakerLabel;
 }

@@ -15,12 +15,20 @@ import {
   startOfDay,
 } from 'date-fns';
 
+import { MONTH_WORDS } from '../statements/vocabulary';
+
 const LOCAL_DATE_TIME_LENGTH = 'yyyy-mm-ddThh:mm'.length;
 const PERIOD_END_PATTERN = /\bend of (?:the |this )?(next )?(day|week|month|quarter|year)\b/i;
 const DAY_OF_MONTH_PATTERN = /\b(?:by|on|before|due) the (\d\d?)(?:st|nd|rd|th)(?=[.,]|$| at\b)/i;
+/** chrono also accepts abbreviations, and so finds dates in "sun cream" and "the money". */
+const CALENDAR_WORD_PATTERN = new RegExp(
+  `\\d|day|tomorrow|tonight|week|month|this |${[...MONTH_WORDS].join('|')}`,
+  'i',
+);
+const DURATION_PATTERN = /^for |^(?:the|an?) \w+$|\b(?:second|minute)s?$/i;
 const DEADLINE_PREPOSITION_PATTERN = /\b(?:by|before|due|no later than)(?: on| the)? $/i;
 /** In "the notes from Monday" or "move it to Friday", the date is not when the task is due. */
-const NON_DEADLINE_PREFIX_PATTERN = /\b(?:from|since|about|last|every|to|for|a|the|our) $/i;
+const NON_DEADLINE_PREFIX_PATTERN = /\b(?:from|since|about|last|every|to|a|the|our) $/i;
 const MONTH_END_PREFIX_PATTERN = /\b(?:end of|in) $/i;
 
 function resolvePeriodEnd(text: string, today: Date): Date | undefined {
@@ -52,9 +60,10 @@ function resolveDayOfMonth(text: string, today: Date): Date | undefined {
 }
 
 function isCalendarDate({ start, text }: ParsedResult): boolean {
-  const isDuration = /^(?:for|now)\b|\b(?:second|minute)s?$/i.test(text);
   return (
-    !isDuration && (['day', 'weekday', 'month'] as const).some((unit) => start.isCertain(unit))
+    CALENDAR_WORD_PATTERN.test(text) &&
+    !DURATION_PATTERN.test(text) &&
+    (['day', 'weekday', 'month'] as const).some((unit) => start.isCertain(unit))
   );
 }
 

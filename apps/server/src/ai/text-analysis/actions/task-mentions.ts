@@ -1,38 +1,27 @@
-import { endsMidPhrase, isFluent, isImperative } from '../statements/grammar';
+import { endsMidPhrase, isFiniteVerb } from '../statements/grammar';
 import { trimClause } from '../statements/lead-ins';
-import {
-  countLeadingWords,
-  endsWithPause,
-  hasTag,
-  joinNormalForms,
-  type Word,
-} from '../statements/statement';
+import { endsWithPause, joinNormalForms, type Word } from '../statements/statement';
 import { createCuePattern, isNegation } from '../statements/vocabulary';
-import { isKnownWord } from '../statements/word-frequency';
-import { findResponsibleParty, findTrailingName } from './assignees';
-import {
-  DEADLINE_PATTERN,
-  NON_TASK_PATTERN,
-  TASK_PADDING_PATTERN,
-  TASK_PHRASE_PATTERN,
-  TASK_TRIGGERS,
-  TASK_VERBS,
-  type TaskOwner,
-} from './task-cues';
+import { findResponsibleParty, findTrailingName, formatAssigneeName } from './assignees';
+import { hasDeadline, PASSIVE_TASK_PATTERN } from './task-cues';
+import { findImperatives, findTriggers, type TaskOwner, type TriggerMatch } from './task-triggers';
+import { appendOpeningPhrase, isTaskPhrase, normalizeTask } from './task-wording';
 
-const IMPERATIVE_STRENGTH = 0.5;
 const NAMED_ADDRESSEE_STRENGTH = 2.5;
+/** A name that is not a speaker's may be a company or a product, as in "Acme will lose money". */
+const OUTSIDER_STRENGTH = 1.5;
+const PASSIVE_STRENGTH = 2.5;
 const CONDITION_PENALTY = 1;
 const MAX_TIME_PHRASE_WORD_COUNT = 6;
-/** In "I wonder whether we should" or "the report that I'll write", no task is taken on. */
+/** "I wonder whether we should" and "before we can" take no task on. */
 const EMBEDDING_PATTERN = createCuePattern(`
-  (?:if|whether|when|what|how|why|where|which|who|before|after|unless|do|did|does|maybe if)$, doubt,
-  wonder, suppose, imagine
+  (?:if|whether|when|what|how|why|where|which|who|before|after|unless|do|did|does)$, doubt, wonder,
+  suppose, imagine
 `);
 
 /** A clause that proposes, requests or accepts a task. */
 export interface TaskMention {
-  /** The task, starting with its verb. */
+  /** The task, starting with its verb unless it is passive. */
   words: Word[];
   owner: TaskOwner;
   /** The words that name the assignee; empty if the clause names none. */
@@ -40,135 +29,88 @@ export interface TaskMention {
   strength: number;
 }
 
-interface TriggerMatch {
-  owner: TaskOwner;
-  strength: number;
-  wordsBefore: Word[];
-  wordsAfter: Word[];
-}
-
-export function startsWithTaskVerb(words: Word[]): boolean {
-  return TASK_VERBS.has(words[0]?.normal ?? '') || TASK_PHRASE_PATTERN.test(joinNormalForms(words));
-}
-
-function countSpaces(text: string): number {
-  return text.split(' ').length - 1;
-}
-
-function findTriggers(clause: Word[]): TriggerMatch[] {
-  const clauseText = `${joinNormalForms(clause)} `;
-  const matches = TASK_TRIGGERS.flatMap(({ pattern, owner, strength }) => {
-    const match = pattern.exec(clauseText);
-    if (!match) {
-      return [];
-    }
-    const startIndex = countSpaces(clauseText.slice(0, match.index));
-    const wordsAfter = clause.slice(startIndex + countSpaces(match[0]));
-    return { owner, strength, wordsBefore: clause.slice(0, startIndex), wordsAfter };
-  });
-  return matches.sort((left, right) => left.wordsBefore.length - right.wordsBefore.length);
-}
-
-/** Matches "Send the file", "Ana, send the file" and "For Monday, read chapter two". */
-function findImperatives(clause: Word[]): TriggerMatch[] {
-  const openingLength = clause.slice(0, MAX_TIME_PHRASE_WORD_COUNT).findIndex(endsWithPause) + 1;
-  return [0, openingLength]
-    .map((index) => ({ wordsBefore: clause.slice(0, index), wordsAfter: clause.slice(index) }))
-    .filter(({ wordsAfter }) => startsWithTaskVerb(wordsAfter) && isCommand(wordsAfter))
-    .map((match) => ({ ...match, owner: 'addressee', strength: IMPERATIVE_STRENGTH }));
-}
-
-/** Many task verbs are also nouns: "Test results are late" is no command, and "Call Bob" is. */
-function isCommand(words: Word[]): boolean {
-  const hasOwnVerb = words
-    .slice(1, 4)
-    .some(
-      (word, index) => hasTag(word, 'AUX', 'VERB') && hasTag(words[index], 'NOUN', 'PROPN', 'VERB'),
-    );
-  return (
-    !hasOwnVerb &&
-    !endsWithPause(words[0]) &&
-    (isImperative(words) || hasTag(words[1], 'PROPN', 'NOUN', 'NUM'))
-  );
-}
-
-/** Removes padding, and turns "be working on" into "work on". */
-function normalizeTask(words: Word[]): Word[] {
-  const task = words.slice(countLeadingWords(words, TASK_PADDING_PATTERN));
-  const [firstWord, verb, ...remainingWords] = task;
-  const baseForm = verb?.normal.replace(/ing$/, '') ?? '';
-  const infinitive = [verb?.term, baseForm].find((form) => form !== undefined && isKnownWord(form));
-  if (firstWord?.normal === 'be' && verb?.normal.endsWith('ing') && infinitive) {
-    return [{ ...verb, text: infinitive, normal: infinitive }, ...remainingWords];
+/** Finds the name in "Ana, can you call?" and "Can you call, Ana?". */
+function nameAddressee(mention: TaskMention, wordsBefore: Word[]): TaskMention {
+  const closingName = findTrailingName(mention.words);
+  const taskWords = mention.words.slice(0, -closingName.length);
+  if (endsWithPause(taskWords.at(-1))) {
+    return {
+      ...mention,
+      words: trimClause(taskWords),
+      name: closingName,
+      strength: NAMED_ADDRESSEE_STRENGTH,
+    };
   }
-  return task;
+  const name = findTrailingName(wordsBefore);
+  return name.length > 0 ? { ...mention, name, strength: NAMED_ADDRESSEE_STRENGTH } : mention;
 }
 
-function isTask(words: Word[]): boolean {
-  return (
-    words.length > 1 &&
-    (hasTag(words[0], 'VERB') ||
-      /^(?:do|be|have)$/.test(words[0]?.normal ?? '') ||
-      startsWithTaskVerb(words)) &&
-    !/[^s]s$|[^e]ed$|...ing$/.test(words[0]?.normal.replace('focus', '') ?? '') &&
-    !NON_TASK_PATTERN.test(joinNormalForms(words)) &&
-    isFluent(words) &&
-    !endsMidPhrase(words)
-  );
+function nameSubject(
+  mention: TaskMention,
+  subject: Word[],
+  speakerLabels: string[],
+): TaskMention | undefined {
+  const name = findResponsibleParty(subject, speakerLabels);
+  const assigneeName = formatAssigneeName(name, speakerLabels);
+  if (assigneeName === undefined) {
+    return undefined;
+  }
+  return {
+    ...mention,
+    name,
+    strength: speakerLabels.includes(assigneeName) ? mention.strength : OUTSIDER_STRENGTH,
+  };
 }
 
-/** Returns `task` followed by `phrase`, which opened the clause. */
-function appendOpeningPhrase(task: Word[], phrase: Word[]): Word[] {
-  return [...task, ...phrase].map((word, index) => {
-    if (index === task.length - 1) {
-      return { ...word, text: word.text.replace(/[.,?!]$/, '') };
-    }
-    const hasSentenceCapital = index === task.length && !/^(?!today).*day/.test(word.normal);
-    return hasSentenceCapital ? { ...word, text: word.text.toLowerCase() } : word;
-  });
+/** Keeps a condition or a time that came before the trigger, as in "Tomorrow I'll call". */
+function addOpeningPhrase(mention: TaskMention, wordsBefore: Word[]): TaskMention {
+  const phrase = wordsBefore.filter((word) => !mention.name.includes(word));
+  const words = endsMidPhrase(phrase) ? mention.words : appendOpeningPhrase(mention.words, phrase);
+  if (/^(?:if|once|when|unless|as soon as)\b/.test(joinNormalForms(phrase))) {
+    return { ...mention, words, strength: mention.strength - CONDITION_PENALTY };
+  }
+  const isTimePhrase =
+    phrase.length <= MAX_TIME_PHRASE_WORD_COUNT &&
+    !phrase.some(isFiniteVerb) &&
+    hasDeadline(phrase);
+  return isTimePhrase ? { ...mention, words } : mention;
 }
 
-function createMention(match: TriggerMatch, speakerLabels: string[]): TaskMention | undefined {
-  const { owner, wordsBefore } = match;
-  const opening = wordsBefore.slice(0, wordsBefore.findLastIndex(endsWithPause) + 1);
-  const governingWords = wordsBefore.slice(opening.length);
+function createMention(
+  { owner, strength, wordsBefore, wordsAfter }: TriggerMatch,
+  speakerLabels: string[],
+): TaskMention | undefined {
+  const governingWords = wordsBefore.slice(wordsBefore.findLastIndex(endsWithPause) + 1);
   if (
     governingWords.some(({ normal }) => isNegation(normal)) ||
     EMBEDDING_PATTERN.test(joinNormalForms(governingWords))
   ) {
     return undefined;
   }
-
-  let { strength } = match;
-  let words = normalizeTask(match.wordsAfter);
-  let name: Word[] = [];
-  if (owner === 'subject') {
-    name = findResponsibleParty(governingWords, speakerLabels);
-  } else if (owner === 'addressee') {
-    const closingName = findTrailingName(words);
-    const isClosingVocative =
-      closingName.length > 0 && endsWithPause(words.at(-closingName.length - 1));
-    name = isClosingVocative ? closingName : findTrailingName(wordsBefore);
-    words = isClosingVocative ? trimClause(words.slice(0, -closingName.length)) : words;
-    strength = name.length > 0 ? NAMED_ADDRESSEE_STRENGTH : strength;
-  }
-  if (!isTask(words) || (owner === 'subject' && name.length === 0)) {
-    return undefined;
-  }
-
-  const phrase = wordsBefore.filter((word) => !name.includes(word));
-  const isCondition = /^(?:if|once|when|unless|as soon as)\b/.test(joinNormalForms(phrase));
-  const isTimePhrase =
-    phrase.length <= MAX_TIME_PHRASE_WORD_COUNT && DEADLINE_PATTERN.test(joinNormalForms(phrase));
-  return {
-    words:
-      (isCondition || isTimePhrase) && !endsMidPhrase(phrase)
-        ? appendOpeningPhrase(words, phrase)
-        : words,
+  let mention: TaskMention | undefined = {
     owner,
-    name,
-    strength: isCondition ? strength - CONDITION_PENALTY : strength,
+    strength,
+    words: normalizeTask(wordsAfter),
+    name: [],
   };
+  if (owner === 'addressee') {
+    mention = nameAddressee(mention, wordsBefore);
+  } else if (owner === 'subject') {
+    mention = nameSubject(mention, governingWords, speakerLabels);
+  }
+  return mention && isTaskPhrase(mention.words)
+    ? addOpeningPhrase(mention, wordsBefore)
+    : undefined;
+}
+
+function findPassiveMention(clause: Word[]): TaskMention | undefined {
+  const isPassiveTask =
+    PASSIVE_TASK_PATTERN.test(joinNormalForms(clause)) &&
+    hasDeadline(clause) &&
+    !clause.some(({ normal }) => isNegation(normal));
+  return isPassiveTask
+    ? { words: clause, owner: 'nobody', name: [], strength: PASSIVE_STRENGTH }
+    : undefined;
 }
 
 /** Returns the task in `clause`, if it has one. A question has one only when it is a request. */
@@ -180,5 +122,6 @@ export function findTaskMention(
   const matches = isQuestion
     ? findTriggers(clause).filter(({ owner }) => owner === 'addressee')
     : [...findTriggers(clause), ...findImperatives(clause)];
-  return matches.map((match) => createMention(match, speakerLabels)).find(Boolean);
+  const mention = matches.map((match) => createMention(match, speakerLabels)).find(Boolean);
+  return mention ?? (isQuestion ? undefined : findPassiveMention(clause));
 }

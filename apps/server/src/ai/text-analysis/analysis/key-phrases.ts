@@ -7,11 +7,14 @@ import { sumTermWeights, type TermWeights } from './term-weights';
 const MAX_PHRASE_WORD_COUNT = 3;
 const MAX_PHRASE_LENGTH = 40;
 const MULTI_WORD_FACTOR = 1.6;
-/** Nouns of time, address and meeting procedure, which say nothing about the subject. */
+const PLURAL_PREFERENCE = 3;
+const MIN_ARTICLE_SHARE = 0.4;
+/** Nouns of time, measure, address and meeting procedure, which say nothing about the subject. */
 const NON_SUBJECT_WORDS = createWordSet(`
-  afternoon agenda answer chair day days discussion dr end evening final first hon hour hours issue
+  afternoon agenda answer chair day days discussion dr end evening final first hon hour hours instance issue
   item kinds last madam meeting meetings minute minutes month months morning mr mrs ms next previous
-  second seconds side sir slide slides start third topic week weeks year years percent
+  second seconds side sir slide slides start third topic week weeks year years percent quarter
+  dollar dollars euro euros pound pounds
 `);
 /** Adjectives that judge a thing and do not name it. */
 const EVALUATIVE_WORDS = createWordSet(`
@@ -39,6 +42,8 @@ function isPhraseWord(word: Word): boolean {
   const { normal, term } = word;
   return (
     term !== undefined &&
+    !word.isDoubtful &&
+    (normal.length > 2 || !/^[a-z]/.test(word.text)) &&
     (isNoun(word) || hasTag(word, 'ADJ')) &&
     /^[\p{L}\p{M}\p{N}&'-]+$/u.test(normal) &&
     !/'(?:s|ll|re|ve|d)$/.test(normal) &&
@@ -94,25 +99,38 @@ function collectOccurrences(statements: Statement[]): Map<string, [Occurrence, .
   return occurrencesByKey;
 }
 
+/** Returns the occurrences in the phrase's most frequent spelling, favouring a noun's plural. */
+function selectCommonForm(occurrences: Occurrence[]): { text: string; uses: Occurrence[] } {
+  const usesByText = new Map<string, Occurrence[]>();
+  for (const occurrence of occurrences) {
+    const text = formatOccurrence(occurrence);
+    const uses = usesByText.get(text) ?? [];
+    uses.push(occurrence);
+    usesByText.set(text, uses);
+  }
+  return Array.from(usesByText, ([text, uses]) => ({
+    text,
+    uses,
+    preference: uses.length * (/^[a-z]+s$/.test(text) ? PLURAL_PREFERENCE : 1),
+  })).reduce((left, right) => (right.preference > left.preference ? right : left));
+}
+
 /** Returns the noun phrases of `statements`, most characteristic first. */
 export function rankKeyPhrases(statements: Statement[], termWeights: TermWeights): KeyPhrase[] {
   return Array.from(collectOccurrences(statements), ([key, occurrences]) => {
     const terms = key.split(' ');
     const count = occurrences.length;
-    const lengthFactor = terms.length > 1 ? MULTI_WORD_FACTOR : 1;
-    const articleCount = occurrences.filter(({ previousWord }) =>
+    const lengthFactor = (terms.length > 1 ? MULTI_WORD_FACTOR : 1) / Math.sqrt(terms.length);
+    const { text, uses } = selectCommonForm(occurrences);
+    const articleCount = uses.filter(({ previousWord }) =>
       /^(?:the|an?|our|your|my|this|new)$/.test(previousWord?.normal ?? ''),
     ).length;
     return {
-      text: formatOccurrence(
-        occurrences.find(({ previousWord }) => previousWord) ?? occurrences[0],
-      ),
+      text,
       terms,
-      score:
-        (lengthFactor * Math.log(0.5 + count) * sumTermWeights(terms, termWeights)) /
-        Math.sqrt(terms.length),
+      score: lengthFactor * Math.log(0.5 + count) * sumTermWeights(terms, termWeights),
       count,
-      takesArticle: articleCount * 2 >= count,
+      takesArticle: articleCount >= uses.length * MIN_ARTICLE_SHARE,
       firstStatement: occurrences[0].statement,
     };
   })

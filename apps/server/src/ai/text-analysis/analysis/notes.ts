@@ -1,13 +1,14 @@
 import type { SourceSegment } from '@earmark/contract/segments';
 import type { LineReference } from '@earmark/contract/summaries';
 
-import { listTerms, type Statement } from '../statements/statement';
+import { isShortAnswer } from '../statements/replies';
+import { hasTag, listTerms, type Statement } from '../statements/statement';
 import { rateStatement } from './note-quality';
 
 const MAX_NOTE_WORD_COUNT = 48;
 const MAX_PAIRED_WORD_COUNT = 32;
 /** A line of two sentences is a last resort beside one that stands alone. */
-const PAIRED_EMPHASIS = 0.7;
+const PAIRED_EMPHASIS = 0.8;
 
 /** A line that a reader can understand without the transcript. */
 export interface Note {
@@ -41,10 +42,28 @@ function canStandAlone(statement: Statement): boolean {
   );
 }
 
+/** "How many people are on the team?" "About forty." */
+function isFactualReply(reply: Statement, question: Statement): boolean {
+  return (
+    question.isQuestion &&
+    question.isWellFormed &&
+    !question.isDependent &&
+    /^(?:Wh|How)/.test(question.text) &&
+    listTerms(question.words).length > 1 &&
+    question.speakerLabel !== reply.speakerLabel &&
+    !reply.isQuestion &&
+    isShortAnswer(reply) &&
+    reply.words.some((word) => hasTag(word, 'NUM', 'PROPN'))
+  );
+}
+
 /** Returns the statements needed to understand `statement`, or none if it cannot be made clear. */
 function findSources(statement: Statement, previousStatement: Statement | undefined): Statement[] {
   if (canStandAlone(statement)) {
     return [statement];
+  }
+  if (previousStatement && isFactualReply(statement, previousStatement)) {
+    return [previousStatement, statement];
   }
   const isExplainedByPrevious =
     statement.isWellFormed &&

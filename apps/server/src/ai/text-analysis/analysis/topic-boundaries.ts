@@ -1,12 +1,5 @@
 import { listTerms, type Statement } from '../statements/statement';
-import { createCuePattern } from '../statements/vocabulary';
-
-export const TOPIC_CUE_PATTERN = createCuePattern(`
-  mov(?:e|ing) on, (?:next|first|second|third|last|final|other) (?:item|topic|subject|up),
-  (?:let's|let us|going to|want to|like to|we'll|we will) (?:now )?(?:talk about|discuss|turn to|start with|cover),
-  turning (?:now )?to, ^(?:\\w+ ){0,2}on to, brings (?:us|me) to, on the agenda, next questions,
-  today's (?:topic|lecture|class|lesson), (?:meeting|call|lecture|note|memo) is about
-`);
+import { TOPIC_CUE_PATTERN } from './announcements';
 
 /** The Dirichlet prior of a topic's term distribution. */
 const TERM_PRIOR = 0.3;
@@ -15,7 +8,9 @@ const TOPIC_CUE_BONUS = 8;
 const QUESTION_BONUS = 1;
 const MID_SEGMENT_PENALTY = 3;
 const MIN_SPLIT_GAIN = 3;
-const MIN_TOPIC_TERM_COUNT = 8;
+const MIN_TOPIC_TERM_COUNT = 20;
+/** An announced topic may be this share of the usual minimum size. */
+const ANNOUNCED_SIZE_SHARE = 0.4;
 
 interface Split {
   topic: Statement[];
@@ -66,9 +61,11 @@ function findBestSplit(topic: Statement[], minTermCount: number): Split {
   let bestSplit = { topic, index: 0, gain: -Infinity };
   let leadingTermCount = 0;
   topic.forEach((statement, index) => {
-    if (Math.min(leadingTermCount, allTerms.length - leadingTermCount) >= minTermCount) {
+    const bonus = getBoundaryBonus(statement, topic[index - 1]);
+    const minSize = minTermCount * (bonus === TOPIC_CUE_BONUS ? ANNOUNCED_SIZE_SHARE : 1);
+    if (Math.min(leadingTermCount, allTerms.length - leadingTermCount) >= minSize) {
       const likelihood = (prefixLikelihoods[index] ?? 0) + (suffixLikelihoods[index] ?? 0);
-      const gain = likelihood - wholeLikelihood + getBoundaryBonus(statement, topic[index - 1]);
+      const gain = likelihood - wholeLikelihood + bonus;
       bestSplit = gain >= bestSplit.gain ? { topic, index, gain } : bestSplit;
     }
     leadingTermCount += termLists[index]?.length ?? 0;
@@ -77,8 +74,8 @@ function findBestSplit(topic: Statement[], minTermCount: number): Split {
 }
 
 /**
- * Splits `statements` into consecutive topics, cutting each time where two vocabularies explain
- * the words most better than one. The topic limit grows with the square root of the length.
+ * Splits `statements` into consecutive topics, cutting each time where two vocabularies fit the
+ * words best compared with one. The topic limit grows with the square root of the length.
  */
 export function splitTopics(statements: Statement[]): Statement[][] {
   const termCount = statements.reduce((total, { words }) => total + listTerms(words).length, 0);

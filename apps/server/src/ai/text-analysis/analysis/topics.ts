@@ -1,21 +1,25 @@
 import { capitalizeText } from '../statements/note-text';
-import { listTerms, type Statement } from '../statements/statement';
+import type { Statement } from '../statements/statement';
+import { findAnnouncedPhrase } from './announcements';
 import { type KeyPhrase, rankKeyPhrases, selectDistinctPhrases } from './key-phrases';
-import { computeTermWeights, type TermWeights } from './term-weights';
-import { splitTopics, TOPIC_CUE_PATTERN } from './topic-boundaries';
+import { computeTermWeights, sumTermWeights, type TermWeights } from './term-weights';
+import { splitTopics } from './topic-boundaries';
 
 const MAX_LABEL_LENGTH = 40;
 /** A second phrase joins the label when its score is at least this share of the first's. */
 const MIN_SECOND_PHRASE_SHARE = 0.6;
-const ANNOUNCED_PHRASE_FACTOR = 2.5;
-const OPENING_STATEMENT_COUNT = 3;
+/** An announced subject becomes the label when its weight is at least this share of the top term's. */
+const MIN_ANNOUNCED_WEIGHT_SHARE = 0.5;
+const MAX_BRIEF_TOPIC_STATEMENT_COUNT = 30;
+
+type LabelPhrase = Pick<KeyPhrase, 'text' | 'terms'>;
 
 export interface Topic {
   label: string;
   statements: Statement[];
   /** Favours the terms that set this topic apart from the others. */
   termWeights: TermWeights;
-  /** Best first, starting with the phrases of the label. */
+  /** Best first, without those that share a term with the label. */
   keyPhrases: KeyPhrase[];
 }
 
@@ -28,20 +32,6 @@ function computeTopicWeights(statements: Statement[], transcriptWeights: TermWei
       return [term, weight * concentration];
     }),
   );
-}
-
-/** Raises the phrases of an opening such as "Let's talk about the budget". */
-export function favourAnnouncedPhrases(phrases: KeyPhrase[], statements: Statement[]): KeyPhrase[] {
-  const announcement = statements
-    .slice(0, OPENING_STATEMENT_COUNT)
-    .find(({ cueText }) => TOPIC_CUE_PATTERN.test(cueText));
-  return phrases
-    .map((phrase) =>
-      phrase.firstStatement === announcement
-        ? { ...phrase, score: phrase.score * ANNOUNCED_PHRASE_FACTOR }
-        : phrase,
-    )
-    .sort((left, right) => right.score - left.score);
 }
 
 /** Returns the best phrase, with the next one if it is nearly as good and both fit a label. */
@@ -57,10 +47,23 @@ export function selectLabelPhrases(phrases: KeyPhrase[]): KeyPhrase[] {
   return isPair ? [first, second] : [first];
 }
 
-export function formatLabel(phrases: KeyPhrase[], language: string): string {
+export function formatLabel(phrases: LabelPhrase[], language: string): string {
   return capitalizeText(
     new Intl.ListFormat([language, 'en']).format(phrases.map(({ text }) => text)),
   );
+}
+
+/** Returns the announced subject, unless a long discussion then hardly mentions it. */
+export function findAnnouncedLabel(
+  statements: Statement[],
+  termWeights: TermWeights,
+): LabelPhrase | undefined {
+  const phrase = findAnnouncedPhrase(statements);
+  const topWeight = [...termWeights.values()].reduce((left, right) => Math.max(left, right), 0);
+  const isDiscussed =
+    sumTermWeights(phrase?.terms ?? [], termWeights) >= topWeight * MIN_ANNOUNCED_WEIGHT_SHARE;
+  const isPlausible = isDiscussed || statements.length <= MAX_BRIEF_TOPIC_STATEMENT_COUNT;
+  return phrase && isPlausible && phrase.text.length <= MAX_LABEL_LENGTH ? phrase : undefined;
 }
 
 /** Returns the labelled topics in spoken order. A passage with no noun joins the topic before it. */
@@ -71,20 +74,25 @@ export function findTopics(
 ): Topic[] {
   const topics: Topic[] = [];
   const usedPhraseKeys = new Set<string>();
+  const isUnused = ({ terms }: LabelPhrase) => !usedPhraseKeys.has(terms.join(' '));
   for (const topicStatements of splitTopics(statements)) {
     const termWeights = computeTopicWeights(topicStatements, transcriptWeights);
-    const phrases = favourAnnouncedPhrases(
-      rankKeyPhrases(topicStatements, termWeights),
-      topicStatements,
-    );
-    const unusedPhrases = phrases.filter(({ terms }) => !usedPhraseKeys.has(terms.join(' ')));
-    const keyPhrases = unusedPhrases.length > 0 ? unusedPhrases : phrases;
-    const labelPhrases = selectLabelPhrases(keyPhrases);
+    const phrases = rankKeyPhrases(topicStatements, termWeights).filter(isUnused);
+    const announcedPhrase = findAnnouncedLabel(topicStatements, termWeights);
+    const labelPhrases =
+      announcedPhrase && isUnused(announcedPhrase)
+        ? [announcedPhrase]
+        : selectLabelPhrases(phrases);
+    const labelTerms = labelPhrases.flatMap(({ terms }) => terms);
     labelPhrases.forEach(({ terms }) => usedPhraseKeys.add(terms.join(' ')));
 
     if (labelPhrases.length > 0) {
-      const label = formatLabel(labelPhrases, language);
-      topics.push({ label, statements: [...topicStatements], termWeights, keyPhrases });
+      topics.push({
+        label: formatLabel(labelPhrases, language),
+        statements: [...topicStatements],
+        termWeights,
+        keyPhrases: phrases.filter(({ terms }) => !terms.some((term) => labelTerms.includes(term))),
+      });
     } else {
       topics.at(-1)?.statements.push(...topicStatements);
     }

@@ -1,57 +1,135 @@
-import type { Query } from '@earmark/contract/retrieval-query';
-import { rankSegments } from '@earmark/contract/retrieval-ranking';
-import { extractTerms } from '@earmark/contract/retrieval-terms';
 import type { AskRequest } from '@earmark/contract/answers';
+import type { Query } from '@earmark/contract/retrieval-query';
+import {
+  countKeyword,
+  type RankedSegment,
+  saturateCount,
+} from '@earmark/contract/retrieval-ranking';
+import { extractTerms } from '@earmark/contract/retrieval-terms';
 
+import { findTasks, formatTask, type Task } from '../actions/action-items';
 import type { TranscriptAnalysis } from '../analysis/analyze-transcript';
-import { rateStatement } from '../analysis/note-quality';
-import { listTerms, type Statement } from '../statements/statement';
+
+import { isAdjacent } from '../statements/replies';
+import { endsWithPause, joinNormalForms, type Statement } from '../statements/statement';
 import { findDecisions } from '../summary/decisions';
-import { createAnswerLine, findAnswerStatements } from './answer-candidates';
-import { createAnswerTypeTest } from './expected-answers';
-import { getKeywordWeight, measureCoverage, sumKeywordWeights } from './keyword-weights';
+import { countNewTerms, createAnswerLine, findAnswerStatements } from './answer-candidates';
+import { type AnswerTypeTest, createAnswerTypeTest } from './expected-answers';
+import { sumKeywordWeights } from './keyword-weights';
+import { rankRelevantSegments } from './relevant-segments';
 import type { AnswerLine } from './render-answer';
+import {
+  type Candidate,
+  rateClarity,
+  selectDiscussionLines,
+  selectFactLines,
+} from './select-lines';
 
-/** A passage with less of the question's keyword weight than this is about something else. */
-const MIN_COVERAGE = 0.52;
-const MAX_LINE_COUNT = 3;
-/** A further line must score at least this share of the best line's score. */
-const MIN_SCORE_SHARE = 0.5;
+/** The credit for a statement of a named speaker that has no keyword itself. */
+const NO_KEYWORD_SHARE = 0.2;
+/** The credit for a keyword in the statement before, as in "Now the budget. We have $500 left." */
+const PRECEDING_KEYWORD_CREDIT = 0.5;
+/** A fact is in the sentence that has the keywords, whereas a discussion runs around it. */
+const DISCUSSION_MATCH_EXPONENT = 0.4;
 const ANSWER_TYPE_FACTOR = 1.6;
+const ASSERTION_FACTOR = 1.6;
 const DECISION_FACTOR = 1.6;
-const FRAGMENT_FACTOR = 0.6;
+const SOURCE_FACTOR = 1.5;
+const REPLY_FACTOR = 1.2;
 
-interface Candidate {
-  line: AnswerLine;
-  score: number;
-}
-
-/** Rates how well `statements` read and how much they add to the question's own words. */
-function rateAnswer(statements: Statement[], queryTerms: string[]): number {
-  const terms = listTerms(statements.flatMap(({ words }) => words));
-  const newTermCount = terms.filter((term) => !queryTerms.includes(term)).length;
-  const isClear =
-    statements.every(({ isWellFormed }) => isWellFormed) && !statements[0]?.isDependent;
-  const quality = Math.min(...statements.map(rateStatement));
+/** Rates how much of the query the statement at `index` holds. */
+function rateMatch(statements: Statement[], index: number, query: Query): number {
+  const { keywords, sourceTerms, speakerLabels } = query;
+  const [previous, match] = [statements[index - 1], statements[index]];
+  const terms = extractTerms(match?.text ?? '');
+  const hasKeyword = keywords.some((keyword) => countKeyword(keyword, terms) > 0);
+  if (!hasKeyword && !speakerLabels.includes(match?.speakerLabel ?? '')) {
+    return 0;
+  }
+  const previousTerms = isAdjacent(previous, match) ? extractTerms(previous?.text ?? '') : [];
+  const matchedWeight = keywords.reduce((total, keyword) => {
+    const count =
+      countKeyword(keyword, terms) +
+      PRECEDING_KEYWORD_CREDIT * countKeyword(keyword, previousTerms);
+    return total + Math.min(1, count) * sumKeywordWeights([keyword]);
+  }, 0);
+  const exponent = query.intent === 'fact' ? 1 : DISCUSSION_MATCH_EXPONENT;
+  const sourceFactor = sourceTerms.some((term) => terms.includes(term)) ? SOURCE_FACTOR : 1;
   return (
-    (isClear ? 1 : FRAGMENT_FACTOR) * quality ** 0.3 * ((newTermCount + 0.5) / (newTermCount + 1.5))
+    sourceFactor * (NO_KEYWORD_SHARE + matchedWeight / sumKeywordWeights(keywords)) ** exponent
   );
 }
 
-function selectLines(candidates: Candidate[]): AnswerLine[] {
-  const rankedCandidates = candidates.toSorted((left, right) => right.score - left.score);
-  const minScore = (rankedCandidates[0]?.score ?? 0) * MIN_SCORE_SHARE;
-  const lines: AnswerLine[] = [];
-  for (const { line, score } of rankedCandidates) {
-    const isRepeat = lines.some(
-      ({ text, segments }) =>
-        text === line.text || segments.some((segment) => line.segments.includes(segment)),
-    );
-    if (score >= minScore && !isRepeat && lines.length < MAX_LINE_COUNT) {
-      lines.push(line);
-    }
+/** Whether `statement` says what a keyword is, as "The rent is 900" does for "What is the rent?". */
+function assertsKeyword({ words }: Statement, { keywords }: Query): boolean {
+  return words.some(
+    (word, index) =>
+      keywords.some(({ term }) => term === word.term) &&
+      !endsWithPause(word) &&
+      /^(?:is|are|was|were|will be)\b/.test(joinNormalForms(words.slice(index + 1, index + 3))),
+  );
+}
+
+/** Rates how much `statements` add to the question's own words, from a third to 1. */
+function rateNovelty(statements: Statement[], query: Query): number {
+  return saturateCount(0.5 + 2 * countNewTerms(statements, query));
+}
+
+interface AnswerContext {
+  query: Query;
+  analysis: TranscriptAnalysis;
+  hasAnswerType: AnswerTypeTest;
+  /** The decisions, if the question asks for one. */
+  decisions: Statement[];
+  /** The tasks that one speaker put to another. */
+  requests: Task[];
+}
+
+function createCandidate(
+  match: Statement,
+  index: number,
+  passage: RankedSegment,
+  { query, analysis, hasAnswerType, decisions, requests }: AnswerContext,
+): Candidate | undefined {
+  const relevance = passage.score * rateMatch(analysis.statements, index, query);
+  const statements = findAnswerStatements(analysis.statements, index, hasAnswerType, query);
+  const request = requests.find(({ statement }) => statement === match);
+  const isFact = query.intent === 'fact';
+
+  // "Fix it by Friday (Ben)" says more than the request or the "Sure" that follows it.
+  if (request && !(match.isQuestion && statements.some(hasAnswerType))) {
+    const isDirect = [match, request.acceptance ?? match].some(hasAnswerType);
+    const line = { text: formatTask(request), segments: request.segments };
+    return {
+      segment: passage.segment,
+      score: relevance * (isDirect ? ANSWER_TYPE_FACTOR : 1),
+      clarity: 1,
+      isDirect,
+      line,
+    };
   }
-  return lines;
+  // A question without its reply states no fact, but it shows where a subject was discussed.
+  if (statements.length === 0 && isFact) {
+    return undefined;
+  }
+
+  const answer = statements.length > 0 ? statements : [match];
+  const isOfAnswerType = answer.some(
+    (statement) => statement !== analysis.statements[index - 1] && hasAnswerType(statement),
+  );
+  const isAssertion = isFact && assertsKeyword(match, query);
+  return {
+    segment: passage.segment,
+    score:
+      relevance *
+      (match.isQuestion && isFact ? REPLY_FACTOR : rateNovelty(answer, query)) *
+      (isAssertion ? ASSERTION_FACTOR : 1) *
+      (isOfAnswerType ? ANSWER_TYPE_FACTOR : 1) *
+      (answer.some((statement) => decisions.includes(statement)) ? DECISION_FACTOR : 1),
+    clarity: rateClarity(answer, match.isQuestion),
+    isDirect: isOfAnswerType || isAssertion || match.isQuestion,
+    line: createAnswerLine(answer, match.isQuestion, analysis.speakerLabels.length > 1),
+  };
 }
 
 /** Returns the statements that best match the query's keywords, best first; none if too few match. */
@@ -60,38 +138,20 @@ export function answerByKeywords(
   query: Query,
   analysis: TranscriptAnalysis,
 ): AnswerLine[] {
-  const queryTerms = query.keywords.map(({ term }) => term);
-  const rankedSegments = rankSegments(query, segments, getKeywordWeight);
-  const coveredRecordingIds = rankedSegments
-    .filter(({ segment }) => measureCoverage(query, segment, rankedSegments) >= MIN_COVERAGE)
-    .map(({ segment }) => segment.recordingId);
-  const hasAnswerType = createAnswerTypeTest(question);
-  const decisions = query.intent === 'decisions' ? findDecisions(analysis) : [];
-
+  const rankedSegments = rankRelevantSegments(query, segments);
+  const context = {
+    query,
+    analysis,
+    hasAnswerType: createAnswerTypeTest(question),
+    decisions:
+      query.intent === 'decisions' ? findDecisions(analysis).map(({ statement }) => statement) : [],
+    requests: findTasks(analysis).filter(
+      ({ statement, acceptance }) => statement.isQuestion || acceptance !== undefined,
+    ),
+  };
   const candidates = analysis.statements.flatMap((match, index) => {
-    const matchedTerms = [...new Set(extractTerms(match.text))].filter((term) =>
-      queryTerms.includes(term),
-    );
     const passage = rankedSegments.find(({ segment }) => match.segments.includes(segment));
-    const statements = findAnswerStatements(analysis.statements, index, hasAnswerType);
-    if (
-      matchedTerms.length === 0 ||
-      statements.length === 0 ||
-      !passage ||
-      !coveredRecordingIds.includes(passage.segment.recordingId)
-    ) {
-      return [];
-    }
-    const score =
-      passage.score *
-      sumKeywordWeights(matchedTerms) ** 0.3 *
-      rateAnswer(statements, queryTerms) *
-      (statements.some(hasAnswerType) ? ANSWER_TYPE_FACTOR : 1) *
-      (decisions.some(({ statement }) => statements.includes(statement)) ? DECISION_FACTOR : 1);
-    return {
-      score,
-      line: createAnswerLine(statements, match.isQuestion, analysis.speakerLabels.length > 1),
-    };
+    return (passage && createCandidate(match, index, passage, context)) ?? [];
   });
-  return selectLines(candidates);
+  return query.intent === 'fact' ? selectFactLines(candidates) : selectDiscussionLines(candidates);
 }

@@ -1,4 +1,5 @@
 import type { AskRequest, AskResponse } from '@earmark/contract/answers';
+import { MAX_ASK_SEGMENT_COUNT } from '@earmark/contract/limits';
 import { parseQuestion, type Query } from '@earmark/contract/retrieval-query';
 import { getTerm, splitSearchWords } from '@earmark/contract/retrieval-terms';
 
@@ -17,11 +18,12 @@ const OVERVIEW_LINE_COUNT = 3;
 function answerByIntent(
   { intent, speakerLabels }: Query,
   analysis: TranscriptAnalysis,
+  segmentCount: number,
 ): AnswerLine[] {
   const isNamed = (name = '') => speakerLabels.length === 0 || speakerLabels.includes(name);
   if (intent === 'actions') {
-    // The segments are excerpts, so their word count must not make them look like a short memo.
-    return findTasks({ ...analysis, wordCount: Infinity })
+    // A full request holds excerpts of something longer, however few words it has.
+    return findTasks({ ...analysis, isShort: segmentCount < MAX_ASK_SEGMENT_COUNT })
       .filter(({ assigneeName }) => isNamed(assigneeName))
       .slice(-MAX_LIST_LINE_COUNT)
       .map((task) => ({ text: formatTask(task), segments: task.segments }));
@@ -29,7 +31,7 @@ function answerByIntent(
   if (intent === 'decisions') {
     return selectNotes(findDecisions(analysis), analysis.termWeights, MAX_LIST_LINE_COUNT);
   }
-  if (intent === 'overview' || speakerLabels.length > 0) {
+  if (intent === 'overview') {
     const notes = analysis.notes.filter(({ statement }) => isNamed(statement.speakerLabel));
     return selectNotes(notes, analysis.termWeights, OVERVIEW_LINE_COUNT);
   }
@@ -48,12 +50,12 @@ export function answerQuestion(request: AskRequest): AskResponse {
   const language = guessLanguage(
     [question, ...segments.map(({ text }) => text)].flatMap(splitSearchWords),
   );
-  const analysis = analyzeTranscript({ language, segments });
+  const analysis = analyzeTranscript({ language, segments }, { isExcerpt: true });
   const parsedQuery = parseQuestion(question, analysis.speakerLabels);
   const query = language === 'en' ? parsedQuery : removeForeignStopWords(parsedQuery, language);
   return renderAnswer(
     query.keywords.length > 0
       ? answerByKeywords(request, query, analysis)
-      : answerByIntent(query, analysis),
+      : answerByIntent(query, analysis, segments.length),
   );
 }

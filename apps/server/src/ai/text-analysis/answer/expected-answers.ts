@@ -1,7 +1,9 @@
+import { splitSearchWords } from '@earmark/contract/retrieval-terms';
 import { foldSearchText } from '@earmark/contract/search-text';
 
-import { hasTag, type Statement } from '../statements/statement';
+import { hasTag, type Statement, type Word } from '../statements/statement';
 import { createCuePattern, DAY_WORDS, isNumber, MONTH_WORDS } from '../statements/vocabulary';
+import { isDefinition } from '../summary/section-cues';
 
 const TIME_PATTERN = createCuePattern(`
   weeks?, months?, years?, quarter, noon, midnight, morning, afternoon, evening, o'clock, [ap]\\.?m,
@@ -9,16 +11,24 @@ const TIME_PATTERN = createCuePattern(`
 `);
 const REASON_PATTERN = createCuePattern('because, since, due to, reason, so that, caused');
 
-const ANSWER_TYPES: { questionPattern: RegExp; isMatch: (statement: Statement) => boolean }[] = [
+function isCalendarWord({ normal, text }: Word): boolean {
+  return DAY_WORDS.has(normal) || (MONTH_WORDS.has(normal) && text !== 'may');
+}
+
+export type AnswerTypeTest = (statement: Statement) => boolean;
+
+const ANSWER_TYPES: { questionPattern: RegExp; isMatch: AnswerTypeTest }[] = [
   {
     questionPattern: createCuePattern(
       '^when, (?:what|which) (?:time|day|date|month|year), deadline',
     ),
-    isMatch: ({ words, cueText }) =>
-      TIME_PATTERN.test(cueText) ||
-      words.some(
-        ({ normal, text }) => DAY_WORDS.has(normal) || (MONTH_WORDS.has(normal) && text !== 'may'),
-      ),
+    isMatch: ({ words, cueText }) => TIME_PATTERN.test(cueText) || words.some(isCalendarWord),
+  },
+  {
+    questionPattern: createCuePattern(
+      '^what (?:is|are) (?:an? .+|\\w+(?=\\W*$)), ^what does .+ mean, ^define',
+    ),
+    isMatch: isDefinition,
   },
   {
     questionPattern: createCuePattern('^why'),
@@ -27,7 +37,9 @@ const ANSWER_TYPES: { questionPattern: RegExp; isMatch: (statement: Statement) =
   {
     questionPattern: createCuePattern('^who, ^where'),
     isMatch: ({ words }) =>
-      words.some((word) => hasTag(word, 'PROPN') || /^i(?:'|$)/.test(word.normal)),
+      words.some(
+        (word) => (hasTag(word, 'PROPN') && !isCalendarWord(word)) || /^i(?:'|$)/.test(word.normal),
+      ),
   },
   {
     questionPattern: createCuePattern(`
@@ -37,11 +49,15 @@ const ANSWER_TYPES: { questionPattern: RegExp; isMatch: (statement: Statement) =
   },
 ];
 
-/** Returns a test of whether a statement holds what `question` asks for, such as a date for "When". */
-export function createAnswerTypeTest(question: string): (statement: Statement) => boolean {
+/** Returns a test of whether a statement adds what `question` asks for, such as a date for "When". */
+export function createAnswerTypeTest(question: string): AnswerTypeTest {
   const foldedQuestion = foldSearchText(question);
+  const questionWords = new Set(splitSearchWords(question));
   const answerType = ANSWER_TYPES.find(({ questionPattern }) =>
     questionPattern.test(foldedQuestion),
   );
-  return answerType?.isMatch ?? (() => false);
+  return (statement) => {
+    const words = statement.words.filter(({ normal }) => !questionWords.has(normal));
+    return answerType?.isMatch({ ...statement, words }) ?? false;
+  };
 }

@@ -4,16 +4,21 @@ import { analyzeTranscript, listTopicNotes } from '../analysis/analyze-transcrip
 import { selectDistinctPhrases } from '../analysis/key-phrases';
 import type { Note } from '../analysis/notes';
 import { selectNotes } from '../analysis/select-notes';
-import { selectLabelPhrases, type Topic } from '../analysis/topics';
+import type { Topic } from '../analysis/topics';
 import { capitalizeText, truncateText } from '../statements/note-text';
 import type { Statement } from '../statements/statement';
+import { findIdeaQuestions } from '../summary/questions';
 import { flattenMindMap, type MindMapBranch } from './mind-map-nodes';
 
 const MAX_DETAIL_LENGTH = 80;
+const MAX_FALLBACK_DETAIL_LENGTH = 100;
 const MAX_SENTENCE_DETAIL_COUNT = 3;
 const MAX_DETAIL_COUNT = 4;
 const MIN_DETAIL_QUALITY = 0.75;
 const MIN_DETAIL_TERM_COUNT = 3;
+
+/** A lone noun says little unless the topic keeps returning to it. */
+const MIN_SINGLE_WORD_MENTION_COUNT = 5;
 
 interface Detail {
   text: string;
@@ -22,25 +27,39 @@ interface Detail {
 
 function createLeaf({ text, statement }: Detail): MindMapBranch {
   return {
-    label: truncateText(capitalizeText(text.replace(/[.。]$/, '')), MAX_DETAIL_LENGTH),
+    label: truncateText(
+      capitalizeText(text.replace(/(?<!\.\w)[.。]$/, '')),
+      MAX_FALLBACK_DETAIL_LENGTH,
+    ),
     segmentId: statement.segments[0]?.id,
   };
 }
 
-/** Returns the topic's best short sentences, then key phrases that they and its label leave out. */
+/** Returns the topic's best short sentences, then key phrases that they leave out. */
 function selectDetails(topic: Topic, notes: Note[]): Detail[] {
-  const shortNotes = listTopicNotes(notes, topic).filter(
+  const topicNotes = listTopicNotes(notes, topic);
+  const shortNotes = topicNotes.filter(
     ({ text, quality, terms }) =>
       text.length <= MAX_DETAIL_LENGTH &&
       quality >= MIN_DETAIL_QUALITY &&
       terms.length >= MIN_DETAIL_TERM_COUNT,
   );
-  const sentences = selectNotes(shortNotes, topic.termWeights, MAX_SENTENCE_DETAIL_COUNT);
-  const usedTerms = new Set(
-    [...sentences, ...selectLabelPhrases(topic.keyPhrases)].flatMap(({ terms }) => terms),
-  );
+  const sentences =
+    shortNotes.length > 0
+      ? selectNotes(shortNotes, topic.termWeights, MAX_SENTENCE_DETAIL_COUNT)
+      : selectNotes(
+          topicNotes.filter(({ text }) => text.length <= MAX_FALLBACK_DETAIL_LENGTH),
+          topic.termWeights,
+          1,
+        );
+  const usedTerms = new Set(sentences.flatMap(({ terms }) => terms));
   const phrases = selectDistinctPhrases(
-    topic.keyPhrases.filter(({ terms }) => !terms.some((term) => usedTerms.has(term))),
+    topic.keyPhrases.filter(
+      ({ terms, count, firstStatement }) =>
+        (terms.length > 1 || count >= MIN_SINGLE_WORD_MENTION_COUNT) &&
+        firstStatement.isWellFormed &&
+        !terms.some((term) => usedTerms.has(term)),
+    ),
     MAX_DETAIL_COUNT - sentences.length,
   );
   return [
@@ -54,10 +73,11 @@ function selectDetails(topic: Topic, notes: Note[]): Detail[] {
 
 export function generateMindMap(request: MindMapRequest): MindMapResponse {
   const { topics, notes, statements } = analyzeTranscript(request);
+  const candidates = [...notes, ...findIdeaQuestions(statements)];
   const branches = topics.map((topic) => ({
     label: topic.label,
     segmentId: topic.statements[0]?.segments[0]?.id,
-    children: selectDetails(topic, notes).map(createLeaf),
+    children: selectDetails(topic, candidates).map(createLeaf),
   }));
   // A recording without a noun has no topic, so its opening words stand under the root.
   const openingLeaves = statements

@@ -3,12 +3,18 @@ import type { SourceTranscript } from '@earmark/contract/segments';
 
 import { analyzeTranscript } from '../analysis/analyze-transcript';
 import { rankKeyPhrases } from '../analysis/key-phrases';
-import { favourAnnouncedPhrases, formatLabel, selectLabelPhrases } from '../analysis/topics';
+import { findAnnouncedLabel, formatLabel, selectLabelPhrases } from '../analysis/topics';
 
 export function generateOutline(transcript: SourceTranscript): OutlineResponse {
   const { language, statements, termWeights, topics } = analyzeTranscript(transcript);
-  const phrases = favourAnnouncedPhrases(rankKeyPhrases(statements, termWeights), statements);
-  const titlePhrases = selectLabelPhrases(phrases);
+  // In "Let's start with the budget", the subject is the first topic's and not the recording's.
+  const announcedPhrase = findAnnouncedLabel(
+    statements.filter(({ cueText }) => !/\b(?:start|first|next|mov(?:e|ing) on)\b/.test(cueText)),
+    termWeights,
+  );
+  const titlePhrases = announcedPhrase
+    ? [announcedPhrase]
+    : selectLabelPhrases(rankKeyPhrases(statements, termWeights));
   return {
     suggestedTitle: titlePhrases.length > 0 ? formatLabel(titlePhrases, language) : null,
     chapters: topics

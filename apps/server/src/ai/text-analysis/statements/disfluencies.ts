@@ -1,10 +1,10 @@
-import { createWordSet, isStopWord } from '@earmark/contract/retrieval-terms';
+import { createWordSet, getTerm, isStopWord } from '@earmark/contract/retrieval-terms';
 
 import { endsWithPause, joinNormalForms, type SpokenWord } from './statement';
 import { DAY_WORDS, isNegation, isNumber, MONTH_WORDS } from './vocabulary';
-import { isKnownWord } from './word-frequency';
+import { getEverydayProbability, isKnownWord } from './word-frequency';
 
-const FILLER_PATTERN = /^(?:u+[hm]+|e+r+m*|a+h+|e+h+|o+h+|h+m+|m+h?m+|huh|mm-hmm|uh-huh)$/;
+const FILLER_PATTERN = /^(?:u+[hm]+|e+r+m*|a+h+|e+h+|o+h+|h+m+|m+h?m+|huh|mm-h?mm|uh-huh)$/;
 const EMPTY_ADVERBS = createWordSet('actually basically essentially honestly literally obviously');
 const DETERMINERS = createWordSet(`
   a an the this that these those what which some any every each one same different other another
@@ -16,6 +16,8 @@ const SUBJECT_PATTERN = /^(?:i|we|they|he|she|(?:i|we|you|they|he|she|it|that|th
 const COORDINATOR_PATTERN = /^(?:and|or|but|as|than|because|if|when|so|that|what)$/;
 const CORRECTION_PATTERN = /^(?:(?:no|sorry|wait|actually|or rather|i mean|make that) )+/;
 const MAX_REPEAT_WORD_COUNT = 6;
+/** Fragments such as "comp" are in the dictionary, but far rarer than words such as "car". */
+const MAX_FRAGMENT_PROBABILITY = 5e-6;
 
 /** Returns how many words to remove from `words` at `index`. */
 type DisfluencyRule = (words: SpokenWord[], index: number, word: SpokenWord) => number;
@@ -65,7 +67,8 @@ const countParentheticalWords: DisfluencyRule = (words, index, word) => {
   switch (`${word.normal} ${nextWord?.normal ?? ''}`) {
     case 'you know': {
       const isVerb =
-        /^(?:do|did|don't|didn't|if|as|let|letting|that|what)$/.test(previousNormal) ||
+        (/^(?:do|did|don't|didn't|if|as|let|letting|that|what)$/.test(previousNormal) &&
+          !isAfterPause) ||
         (!endsWithPause(nextWord) &&
           /^(?:wh\w+|how|that|about|if)$/.test(words[index + 2]?.normal ?? ''));
       return isVerb ? 0 : 2;
@@ -88,11 +91,19 @@ const countFragmentWords: DisfluencyRule = (words, index, { text, normal }) => {
   if (/^\p{L}+-$/u.test(text)) {
     return /^(?:and|or|to)$/.test(nextWords[0]?.normal ?? '') ? 0 : 1;
   }
-  if (!/^[a-z]{1,8}[,—]?$/.test(index === 0 ? text.toLowerCase() : text)) {
+  if (
+    isNumber(normal) ||
+    isNegation(normal) ||
+    !/^[a-z]{1,8}[,—]?$/.test(index === 0 ? text.toLowerCase() : text)
+  ) {
     return 0;
   }
   const isCutOff = text.endsWith('—');
-  if (isCutOff && nextWords[0]?.normal.startsWith(normal)) {
+  const isCompletedNext = nextWords[0]?.normal.startsWith(normal) === true;
+  if (
+    isCompletedNext &&
+    (isCutOff || getEverydayProbability(getTerm(normal)) < MAX_FRAGMENT_PROBABILITY)
+  ) {
     return 1;
   }
   const isWord =
@@ -104,7 +115,7 @@ const countFragmentWords: DisfluencyRule = (words, index, { text, normal }) => {
   return !isWord && (isRestarted || (isCutOff && normal.length <= 3)) ? 1 : 0;
 };
 
-/** "[we need] we need to". Repeated numbers, as in "twenty twenty", are meant. */
+/** "[we need] we need to". "Twenty twenty" and "from door to door to sell" are meant. */
 const countRepeatedWords: DisfluencyRule = (words, index, { normal }) => {
   for (let length = 1; length <= MAX_REPEAT_WORD_COUNT; length += 1) {
     if (words[index + length]?.normal === normal) {
@@ -112,7 +123,8 @@ const countRepeatedWords: DisfluencyRule = (words, index, { normal }) => {
       const isRepeated = phrase.every(
         (word, offset) => word.normal === words[index + length + offset]?.normal,
       );
-      if (isRepeated && !phrase.every((word) => isNumber(word.normal))) {
+      const isIdiom = /^from \S+ to$/.test(joinNormalForms(words.slice(index - 1, index + length)));
+      if (isRepeated && !isIdiom && !phrase.every((word) => isNumber(word.normal))) {
         return length;
       }
     }
@@ -131,7 +143,11 @@ const countFalseStartWords: DisfluencyRule = (words, index, word) => {
     return /^(?:an?|the|our|my|your|their|this|these)$/.test(nextNormal) ? 1 : 0;
   }
   if (!SUBJECT_PATTERN.test(word.normal)) {
-    return 0;
+    return isStopWord(word.normal) &&
+      !endsWithPause(word) &&
+      nextNormal.startsWith(`${word.normal}'`)
+      ? 1
+      : 0;
   }
   if (SUBJECT_PATTERN.test(nextNormal)) {
     return 1;

@@ -2,12 +2,14 @@ import type { SourceSegment } from '@earmark/contract/segments';
 
 import { splitClauses } from './clauses';
 import { removeDisfluencies } from './disfluencies';
-import { hasDanglingReference, isWellFormedClause, opensQuestion } from './grammar';
+import { isWellFormedClause, opensQuestion } from './grammar';
 import { trimClause } from './lead-ins';
 import { formatSentence } from './note-text';
+import { hasDanglingReference } from './references';
 import { splitSentences } from './sentences';
 import {
   joinNormalForms,
+  joinWords,
   listSegments,
   type SpokenWord,
   type Statement,
@@ -16,6 +18,9 @@ import {
 import { tagWords } from './tagger';
 
 const MAX_JOINED_WORD_COUNT = 26;
+/** An unknown word must recur once in so many words, up to a limit, to count as jargon. */
+const WORDS_PER_RECURRENCE = 600;
+const MAX_REQUIRED_RECURRENCE_COUNT = 4;
 
 function isInformativeClause(clause: Word[]): boolean {
   const words = trimClause(clause);
@@ -59,20 +64,37 @@ function createStatement(clause: Word[], hasQuestionMark: boolean): Statement {
   };
 }
 
-function splitSentence(sentence: SpokenWord[]): Statement[] {
-  const isFillerQuestion =
-    / you know$/.test(joinNormalForms(sentence.slice(-3))) &&
-    !/^d/.test(sentence.at(-3)?.normal ?? '');
-  const hasQuestionMark = /\?\W?$/.test(sentence.at(-1)?.text ?? '') && !isFillerQuestion;
+/** In "It's slow, you know?", the question mark belongs to the filler. */
+function endsWithQuestionMark(sentence: SpokenWord[]): boolean {
+  return /(?<!, you know)\?\W?$/.test(joinWords(sentence.slice(-3)));
+}
+
+function splitSentence(sentence: SpokenWord[], recurringWords: ReadonlySet<string>): Statement[] {
   const fluentWords = removeDisfluencies(sentence);
-  const clauses =
-    fluentWords.length > 0 ? joinShortClauses(splitClauses(tagWords(fluentWords))) : [];
+  if (fluentWords.length === 0) {
+    return [];
+  }
+  const clauses = joinShortClauses(splitClauses(tagWords(fluentWords, recurringWords)));
   return clauses.map((clause, index) => {
     const isAsked = index === clauses.length - 1 || opensQuestion(trimClause(clause));
-    return createStatement(clause, hasQuestionMark && isAsked);
+    return createStatement(clause, isAsked && endsWithQuestionMark(sentence));
   });
 }
 
-export function extractEnglishStatements(segments: SourceSegment[]): Statement[] {
-  return splitSentences(segments).flatMap(splitSentence);
+function findRecurringWords(words: SpokenWord[]): Set<string> {
+  const counts = new Map<string, number>();
+  for (const { normal } of words) {
+    counts.set(normal, (counts.get(normal) ?? 0) + 1);
+  }
+  const minCount = Math.min(MAX_REQUIRED_RECURRENCE_COUNT, words.length / WORDS_PER_RECURRENCE);
+  return new Set([...counts].filter(([, count]) => count >= minCount).map(([normal]) => normal));
+}
+
+export function extractEnglishStatements(
+  segments: SourceSegment[],
+  maxPauseMs: number,
+): Statement[] {
+  const sentences = splitSentences(segments, maxPauseMs);
+  const recurringWords = findRecurringWords(sentences.flat());
+  return sentences.flatMap((sentence) => splitSentence(sentence, recurringWords));
 }

@@ -10,30 +10,46 @@ const MAX_STATEMENT_LENGTH = 400;
 /** Hesitation sounds that are not words in any widely spoken language; "um" and "er" are. */
 const FILLER_PATTERN = /(?:,? |^)(?:ähm*|äh+|ehm+|eh+|euh+|hm+|uhm*)(?=[ ,.]|$),?/giu;
 
+const ROMANCE_LANGUAGES = new Set(['ca', 'es', 'fr', 'it', 'pt']);
+const ARTICLE_PATTERN = /(?:^| )(?:[ei]l|l[aeo]s?|[ao]s?|u[mn][aeo]?s?|d[aeiou]s?|del|al|aux?) $/i;
+
 const sentenceSegmenter = new Intl.Segmenter(undefined, { granularity: 'sentence' });
 const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
 
-/** Without a tagger for the language, every content word counts as a noun. */
-function splitWords(text: string, segment: SourceSegment, stopWords: ReadonlySet<string>): Word[] {
+/** Guesses without a tagger: German capitalizes nouns, and Romance languages put an article first. */
+function isNounLike(wordText: string, precedingText: string, language: string): boolean {
+  if (language === 'de') {
+    return /^\p{Lu}/u.test(wordText);
+  }
+  return (
+    !ROMANCE_LANGUAGES.has(language) ||
+    ARTICLE_PATTERN.test(precedingText) ||
+    /^[ld]['’]/i.test(wordText)
+  );
+}
+
+function splitWords(text: string, segment: SourceSegment, language: string): Word[] {
+  const stopWords = getStopWords(language);
   return Array.from(wordSegmenter.segment(text))
     .filter(({ isWordLike }) => isWordLike)
-    .map(({ segment: wordText, index }) => {
+    .map(({ segment: spokenText, index }) => {
+      const wordText = spokenText.replace(/^\p{L}['’]/u, '');
       const normal = foldSearchText(wordText);
-      const punctuation = /\p{P}/u.test(text.charAt(index + wordText.length)) ? ',' : '';
-      const isShort = /^(?:.|[\p{Script=Latin}\p{Script=Cyrillic}]{2}|\d.*)$/u.test(normal);
-      const term = isShort || stopWords.has(normal) ? undefined : normal.replace(/^\p{L}'/u, '');
-      return { text: wordText + punctuation, normal, segment, tag: term ? 'NOUN' : 'X', term };
+      const punctuation = /\p{P}/u.test(text.charAt(index + spokenText.length)) ? ',' : '';
+      const isShort = /^(?:.|[\p{Script=Latin}\p{Script=Cyrillic}]{2})$/u.test(normal);
+      const term = isShort || stopWords.has(normal) ? undefined : normal;
+      const tag = isNounLike(spokenText, text.slice(0, index), language) ? 'NOUN' : 'X';
+      return { text: wordText + punctuation, normal, segment, tag, term, isDoubtful: false };
     });
 }
 
 /** Returns whole sentences, using only rules that hold in any language. */
 export function extractGenericStatements(segments: SourceSegment[], language: string): Statement[] {
-  const stopWords = getStopWords(language);
   return segments.flatMap((segment) =>
     Array.from(sentenceSegmenter.segment(normalizeSingleLine(segment.text)), (sentence) => {
       const fluentText = sentence.segment.replace(FILLER_PATTERN, '').trim();
       const text = truncateText(capitalizeText(fluentText), MAX_STATEMENT_LENGTH);
-      const words = splitWords(text, segment, stopWords);
+      const words = splitWords(text, segment, language);
       return {
         text,
         words,

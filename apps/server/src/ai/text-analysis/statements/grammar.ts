@@ -14,7 +14,7 @@ const UNFINISHED_ENDINGS = createWordSet(`
   a an the our my your their its and or but if because than of to with for from at as into about
   i we they he she is are was were be been am have has had will would could should can might must
   very more just quite which where when how what whether like some any not going really maybe
-  probably get want need
+  probably get want need even
 `);
 const QUESTION_OPENER_PATTERN =
   /^(?:wh(?:at|o|en|ere|y|ich)|how|(?:is|are|was|were|do|does|did|has|have|[cw]ould|should)(?:n't)?|can|will|shall)\b/;
@@ -52,8 +52,13 @@ export function opensClause(words: Word[]): boolean {
   );
 }
 
+/** Whether `word` has no ending of the third person, past tense or a participle. */
+export function isUninflected({ normal }: Word): boolean {
+  return !/[^su]s$|[^e]ed$|...ing$/.test(normal);
+}
+
 export function isImperative([firstWord, secondWord]: Word[]): boolean {
-  if (!firstWord || /[^s]s$|[^e]ed$|...ing$/.test(firstWord.normal) || endsWithPause(firstWord)) {
+  if (!firstWord || !isUninflected(firstWord) || endsWithPause(firstWord)) {
     return false;
   }
   // A capitalized verb is often tagged as a name, but a name is not followed by an article.
@@ -64,6 +69,23 @@ export function isImperative([firstWord, secondWord]: Word[]): boolean {
   );
 }
 
+/** Whether the clause that a condition applies to starts at `index`. */
+function opensMainClause(words: Word[], index: number): boolean {
+  const previousWord = words[index - 1];
+  const remainingWords = words.slice(index);
+  if (endsWithPause(previousWord) || previousWord?.normal === 'then') {
+    return opensClause(remainingWords) || isImperative(remainingWords);
+  }
+  const isPronoun =
+    isSubjectPronoun(words[index]) || /^(?:you|it)$/.test(words[index]?.normal ?? '');
+  return (
+    isPronoun &&
+    !hasTag(previousWord, 'CCONJ', 'SCONJ') &&
+    previousWord?.normal !== 'that' &&
+    opensClause(remainingWords)
+  );
+}
+
 function hasMainClause(words: Word[]): boolean {
   const opener = words[0]?.normal ?? '';
   const verbIndex = words.findIndex(isFiniteVerb);
@@ -71,31 +93,31 @@ function hasMainClause(words: Word[]): boolean {
     return false;
   }
   const subject = words.slice(0, verbIndex + 1);
-  const laterWords = words.slice(verbIndex + 2);
+
   if (subject.some(({ normal }) => CONDITION_OPENERS.has(normal))) {
-    return laterWords.some(
-      (_, index) =>
-        !hasTag(words[verbIndex + 1 + index], 'CCONJ', 'SCONJ') &&
-        (opensClause(laterWords.slice(index, index + 6)) ||
-          (endsWithPause(words[verbIndex + 1 + index]) && isImperative(laterWords.slice(index)))),
-    );
+    return words.some((_, index) => index > verbIndex && opensMainClause(words, index));
   }
   // In "a remote that glows", the only verb belongs to the relative clause.
   const isRelative = subject
     .slice(1)
     .some(({ normal }) => /^(?:that|which|who|where)\b/.test(normal));
-  if (isRelative) {
-    return laterWords.some(isFiniteVerb);
+  if (isRelative || /^(?:what|how|why)\b/.test(opener)) {
+    return words.slice(verbIndex + 2).some(isFiniteVerb);
   }
   return (
     opener === "let's" ||
+    (verbIndex === 1 && opener.endsWith('ing')) ||
     subject.some((word) => hasTag(word, 'NOUN', 'PROPN', 'PRON', 'NUM', 'DET'))
   );
 }
 
 /** Whether `word` cannot follow `previousWord` in a fluent sentence. */
-function isBrokenPair(previousWord: Word, word: Word): boolean {
-  if (ARTICLES.has(previousWord.normal) && !/^A\W?$/.test(previousWord.text)) {
+function isBrokenPair(previousWord: Word, word: Word, isQuestion: boolean): boolean {
+  if (
+    ARTICLES.has(previousWord.normal) &&
+    !/^A\W?$/.test(previousWord.text) &&
+    word.text !== 'IT'
+  ) {
     return (
       endsWithPause(previousWord) ||
       isSubjectPronoun(word) ||
@@ -104,15 +126,21 @@ function isBrokenPair(previousWord: Word, word: Word): boolean {
       )
     );
   }
-  if (/^(?:of|to|with|from|at|into)$/.test(previousWord.text)) {
+  if (/^(?:of|to|with|from|at|into)$/i.test(previousWord.text)) {
     return (
       isSubjectPronoun(word) || /^(?:of|to|with|for|in|but|so|if|is|because)$/.test(word.normal)
     );
+  }
+  if (/^(?:in|on|for)$/.test(previousWord.text) && isSubjectPronoun(word)) {
+    return true;
   }
   if (/^(?:i|we|they|he|she)$/.test(previousWord.normal)) {
     return (
       ARTICLES.has(word.normal) || /^(?:you|it|that|this|if|so|but|in|of|what)$/.test(word.normal)
     );
+  }
+  if (/^(?:[cw]ould|should|can|will|must|might|\w+'ll)$/.test(previousWord.text)) {
+    return !isQuestion && (ARTICLES.has(word.normal) || isSubjectPronoun(word));
   }
   return previousWord.term === undefined && /[—…]$/.test(previousWord.text);
 }
@@ -121,18 +149,23 @@ function isStrayWord(word: Word, index: number, words: Word[]): boolean {
   const isStrayLetter =
     /^(?:[b-hj-w]|th|wh|sh|st|pr|re|de|co)\W?$/.test(word.text) &&
     !isNumber(words[index - 1]?.normal ?? '');
-  return isStrayLetter || /^(?:yeah|yep)$/.test(word.normal);
+  return (
+    isStrayLetter ||
+    /^(?:yeah|yep)$/.test(word.normal) ||
+    (/^ok(?:ay)?$/.test(word.normal) && isNoun(words[index - 1]))
+  );
 }
 
 export function isFluent(words: Word[]): boolean {
   const lastWord = words.at(-1);
+  const isQuestion = lastWord?.text.endsWith('?') === true || opensQuestion(words);
   return (
     lastWord !== undefined &&
     !CONTRACTED_VERB_PATTERN.test(lastWord.normal) &&
     !words.some(isStrayWord) &&
     words.every((word, index) => {
       const previousWord = words[index - 1];
-      return !previousWord || !isBrokenPair(previousWord, word);
+      return !previousWord || !isBrokenPair(previousWord, word, isQuestion);
     })
   );
 }
@@ -149,36 +182,4 @@ export function isWellFormedClause(words: Word[], isQuestion: boolean): boolean 
     return isFluent(words) && !ARTICLES.has(words.at(-1)?.normal ?? '');
   }
   return isFluent(words) && !endsMidPhrase(words) && (hasMainClause(words) || isImperative(words));
-}
-
-/** The "it" of "it's important to test" refers to nothing. */
-function isPlaceholderIt(words: Word[]): boolean {
-  return /^it(?:'s|'d| is| was| (?:would|will|might|may)| seems| makes| takes| turns)(?: be| not)?(?: \w+){0,3}? (?<!(?:going|ed|able|got|up|close) )(?:to|that|if)\b/.test(
-    joinNormalForms(words.slice(0, 8)),
-  );
-}
-
-function isReference(word: Word, index: number, words: Word[]): boolean {
-  const pronoun = word.normal.replace(/'.*/, '');
-  if (pronoun === 'it') {
-    return word.text !== 'IT' && !isPlaceholderIt(words.slice(index));
-  }
-  if (/^(?:this|that|these|those)$/.test(pronoun)) {
-    const nextWord = words[index + 1];
-    const isDeterminer =
-      pronoun === word.normal && nextWord?.term !== undefined && !hasTag(nextWord, 'VERB');
-    return (
-      !isDeterminer && !(pronoun === 'that' && index > 0 && opensClause(words.slice(index + 1)))
-    );
-  }
-  return /^(?:they|them|their|its|he|him|his|she|her|ones)$/.test(pronoun);
-}
-
-/** Whether a pronoun in `words` comes before any noun that it could refer to. */
-export function hasDanglingReference(words: Word[]): boolean {
-  const referenceIndex = words.findIndex(isReference);
-  return (
-    referenceIndex >= 0 &&
-    !words.slice(0, referenceIndex).some((word) => isNoun(word) && word.term !== undefined)
-  );
 }

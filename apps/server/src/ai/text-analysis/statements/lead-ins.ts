@@ -1,30 +1,33 @@
-import { countLeadingWords, endsWithPause, hasTag, joinNormalForms, type Word } from './statement';
+import { opensClause } from './grammar';
+import { countLeadingWords, endsWithPause, joinNormalForms, type Word } from './statement';
 import { createAlternation } from './vocabulary';
 
 const LEAD_IN_PATTERN = new RegExp(
   `^${createAlternation(`
     and, but, or, so(?! (?:far|many|much|long)), then, okay, ok, yeah, yep, yes, alright, all right,
     anyway, also, now(?! (?:that|is)), of course, in fact, you see, because(?! of), cause, hey,
-    (?:i|we) (?:just |also |do |still |really |personally )?(?:think|guess|believe|suppose|feel like)(?: that(?= (?:we|the|i|you|it|there|if|this)))?(?! (?:so|not|about|of|in) ),
-    i(?: would|'d) say, the (?:thing|point) is(?: that)?, (?:as|like) (?:i|you|we) (?:said|mentioned),
-    note to self, quick note, to be honest, by the way, in other words, just(?= (?:i|we|the|you) ),
-    (?:well|right|like)(?= (?:i|we|you|the|it|that|this|there|if|so|okay)(?:'\\w+)? )
+    (?:i|we) (?:just |also |do |still |really |personally )?(?:think|guess|believe|suppose|feel like)(?: that(?! (?:is|was|will|\\w+ould|might|\\w+n't|makes|sounds|works) ))?(?! (?:so|not|about|of|in) ),
+    i(?: would|'d) say, the (?:other )?(?:thing|point) is(?: that)?, (?:as|like) (?:i|you|we) (?:said|mentioned),
+    well(?! (?:over|under|above|below|before|after|done)), therefore, i (?:was thinking|thought)(?= (?:maybe|we could) ),
+    note to self, quick note, again, as you know, plus, to be honest, by the way, in other words, just(?= (?:i|we|the|you) ),
+    (?:right|like)(?= (?:i|we|you|the|it|that|this|there|if|so|okay)(?:'\\w+)? )
   `)} `,
 );
 
 /** These open a sentence without adding to it only when a comma follows. */
 const PAUSED_LEAD_IN_PATTERN = new RegExp(
   `^${createAlternation(`
-    well, right, no, sure, good, great, cool, fine, perfect, sorry, look, see, like, again, however,
-    therefore, first of all, first(?:ly)?, second(?:ly)?, third(?:ly)?, fourth, next, last(?:ly)?,
-    finally, plus, exactly, absolutely, thanks, thank you, for (?:example|instance), in addition,
-    furthermore, moreover, indeed, one more thing, last thing, hi, hello, agreed
+    well, right, no, sure, good, great, cool, fine, perfect, sorry, look, see, like, however, nonetheless,
+    first of all, first(?:ly)?, second(?:ly)?, third(?:ly)?, fourth, next, last(?:ly)?,
+    finally, exactly, absolutely, thanks, thank you, for (?:example|instance), in addition,
+    furthermore, moreover, indeed, one more thing, last thing, hi, hello, agreed, still, as \\S+ (?:said|mentioned),
+    (?:mr|madam)[. ]\\w+, ladies and gentlemen, my (?:friends|fellow \\w+)
   `)} `,
 );
 
 const TAG_PATTERN = new RegExp(
   ` ${createAlternation(`
-    right, okay, ok, yeah, yes, no, well, then, though, really, anyway, please, i think, i guess,
+    right, okay, ok, so, yeah, yes, no, well, then, though, really, anyway, please, i think, i guess,
     i suppose, you see, (?:is|was|does|do|are|did|would|wo|ca)n't (?:it|we|you|they|he|she)
   `)}$`,
 );
@@ -48,13 +51,10 @@ function countLeadInWords(words: Word[]): number {
     return pausedCount;
   }
   // "Because it rained, we left" needs its first word; "Because we left" does not.
-  const hasMainClause = words.some(
-    (word, index) =>
-      endsWithPause(word) && hasTag(words[index + 1], 'PRON', 'DET', 'PROPN', 'NOUN'),
-  );
-  return words[0]?.normal === 'because' && hasMainClause
-    ? 0
-    : countLeadingWords(openingWords, LEAD_IN_PATTERN);
+  const isReasonForMainClause =
+    words[0]?.normal === 'because' &&
+    words.some((word, index) => endsWithPause(word) && opensClause(words.slice(index + 1)));
+  return isReasonForMainClause ? 0 : countLeadingWords(openingWords, LEAD_IN_PATTERN);
 }
 
 function countTrailerWords(words: Word[]): number {

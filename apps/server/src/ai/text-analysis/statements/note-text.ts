@@ -15,7 +15,7 @@ export function formatPhrase(words: SpokenWord[]): string {
   const text = removeUnpairedQuote(joinWords(words));
   const endsWithAbbreviation = /\b\p{L}\.\p{L}\.$/u.test(text);
   return capitalizeText(
-    endsWithAbbreviation ? text : text.replace(/[.,;:!?—…]{1,4}(["”]?)$/, '$1'),
+    endsWithAbbreviation ? text : text.replace(/[.,;:!?—…]{1,4}(["”']?)\.?$/, '$1'),
   );
 }
 

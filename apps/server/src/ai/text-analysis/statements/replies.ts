@@ -3,7 +3,7 @@ import type { Statement } from './statement';
 
 /** A speaker may add this many statements to a question before the reply starts. */
 const MAX_FOLLOW_UP_COUNT = 3;
-const MAX_REPLY_DELAY_MS = 15_000;
+const MAX_REPLY_DELAY_MS = 8000;
 const MAX_SHORT_ANSWER_WORD_COUNT = 16;
 
 /** Whether `next` is spoken straight after `previous`; the segments of a question can have gaps. */

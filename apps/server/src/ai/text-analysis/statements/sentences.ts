@@ -10,43 +10,70 @@ const ANNOTATION_PATTERN =
   /\{[a-z]+\}|[[<(](?:applause|crosstalk|inaudible|laugh|music|noise|silence|unintelligible)[\w :.]{0,20}[\]>)]/gi;
 const TITLE_PATTERN = /^(?:mrs?|ms|dr|prof|hon|st|vs|e\.g|i\.e)\.$/i;
 const ABBREVIATION_PATTERN = /^(?:(?:\p{L}\.)+|etc\.|inc\.|no\.|.*…)$/iu;
-/** These words have a capital only at the start of a sentence. */
-const SENTENCE_OPENER_PATTERN =
-  /^(?:And|But|It|O[Kk]|Okay|So|That|There|They|This|U[hm]|We|Well|Yeah|You)(?![\w-])/;
+/** Function words that also have a capital in mid-sentence, as names or parts of names. */
+const NAME_LIKE_PATTERN = /^(?:May|Will|The|Per)\b/;
 /** A listener's "Mm-hmm" can come between two halves of a sentence. */
 const MAX_INTERRUPTING_SEGMENT_COUNT = 2;
-const MAX_MID_SENTENCE_PAUSE_MS = 5000;
+
 /** Bounds the work for one sentence when a transcript has no punctuation. */
 const MAX_SENTENCE_WORD_COUNT = 300;
 
+/** A spaced hyphen between two different content words joins a compound; elsewhere it is a dash. */
+function joinCompound(spacedHyphen: string, leftWord: string, rightWord: string): string {
+  const [left, right] = [leftWord.toLowerCase(), rightWord.toLowerCase()];
+  return isStopWord(left) || isStopWord(right) || right.startsWith(left) ? spacedHyphen : '-';
+}
+
+/** Repairs text that has spaces around its punctuation, such as "it 's well - known ,". */
+function closeUpPunctuation(text: string): string {
+  const closedText = text.replace(/ (?=[.,;:!?…]+(?: |$)|'(?:s|re|ve|ll|d|m)\b|n't\b)/g, '');
+  return closedText === text
+    ? text
+    : closedText.replace(/(?<=\b([a-z]{3,20})) - (?=([a-z']{2,20})\b)/gi, joinCompound);
+}
+
 function normalizePunctuation(text: string): string {
-  return normalizeSingleLine(text.replace(ANNOTATION_PATTERN, ' '))
-    .replace(/[‘’]/g, "'")
+  const plainText = normalizeSingleLine(text.replace(ANNOTATION_PATTERN, ' ')).replace(
+    /[‘’]/g,
+    "'",
+  );
+  return closeUpPunctuation(plainText)
+    .replace(/(?<=, )(?:And|But|It|So|That|They|This|We|You)\b/g, (word) => word.toLowerCase())
     .replace(/\.{2,}/g, '…')
+
     .replace(/ ?(?:—|--) ?|(?<!\d) [-–](?: |$)/g, '— ')
-    .replace(/ (?=[.,;:!?…]+(?: |$)|'(?:s|re|ve|ll|d|m)\b|n't\b)/g, '')
+
     .replace(/\b(?:[A-Z]_){2,}/g, (acronym) => acronym.replaceAll('_', ''))
     .replace(/\b([gG])onna\b/g, '$1oing to')
     .replace(/\b([wW])anna\b/g, '$1ant to')
-    .replace(/\b([gG])otta\b/g, '$1ot to');
+    .replace(/(?<='ve |'s |have |has )gotta\b/g, 'got to')
+    .replace(/\bgotta\b/gi, 'need to')
+    .replace(/\bdunno\b/gi, "don't know")
+    .replace(/'cause\b|\bcuz\b/gi, 'because')
+    .replace(/'kay\b/gi, 'okay');
 }
 
 function splitWords(segment: SourceSegment): SpokenWord[] {
   return normalizePunctuation(segment.text)
     .split(' ')
-    .filter((text) => /[^.,;:!?—…]/.test(text))
+    .filter((text) => /[^.,;:!?—…"']/.test(text))
     .map((text) => {
       const core = /[\p{L}\p{N}](?:.*[\p{L}\p{M}\p{N}])?/u.exec(text)?.[0] ?? text;
       return { text, normal: foldSearchText(core).replaceAll(' ', ''), segment };
     });
 }
 
+/** The recognizer sometimes capitalizes a sentence without closing the one before. */
+function hasSentenceCapital({ text, normal }: SpokenWord): boolean {
+  return /^[A-Z][a-z]/.test(text) && isStopWord(normal) && !NAME_LIKE_PATTERN.test(text);
+}
+
 function endsSentence(word: SpokenWord, nextWord: SpokenWord): boolean {
   if (TITLE_PATTERN.test(word.text)) {
     return false;
   }
-  if (SENTENCE_OPENER_PATTERN.test(nextWord.text)) {
-    return !/[:,]$/.test(word.text);
+  if (hasSentenceCapital(nextWord) && /^[a-z']+$/.test(word.text)) {
+    return true;
   }
   if (ABBREVIATION_PATTERN.test(word.text)) {
     return /^\p{Lu}/u.test(nextWord.text) && !/^(?:\p{Lu}\.)+$/u.test(word.text);
@@ -54,16 +81,20 @@ function endsSentence(word: SpokenWord, nextWord: SpokenWord): boolean {
   return /[.!?]["”')]?$/.test(word.text);
 }
 
-function continuesInNextSegment(word: SpokenWord, nextWord: SpokenWord): boolean {
+function continuesInNextSegment(
+  word: SpokenWord,
+  nextWord: SpokenWord,
+  maxPauseMs: number,
+): boolean {
   const isAfterShortPause =
     nextWord.segment.recordingId === word.segment.recordingId &&
-    nextWord.segment.startMs - word.segment.endMs <= MAX_MID_SENTENCE_PAUSE_MS;
+    nextWord.segment.startMs - word.segment.endMs <= maxPauseMs;
   const isUnfinished = endsWithPause(word) || isStopWord(word.text);
   return isAfterShortPause && (isUnfinished || !/^\p{Lu}/u.test(nextWord.text));
 }
 
-/** Returns the English sentences of `segments`, joining those that span a speaker's segments. */
-export function splitSentences(segments: SourceSegment[]): SpokenWord[][] {
+/** Returns the English sentences of `segments`, joining a speaker's segments across `maxPauseMs`. */
+export function splitSentences(segments: SourceSegment[], maxPauseMs: number): SpokenWord[][] {
   const sentences: SpokenWord[][] = [];
   const latestBySpeaker = new Map<string, { sentence: SpokenWord[]; segmentIndex: number }>();
 
@@ -79,7 +110,8 @@ export function splitSentences(segments: SourceSegment[]): SpokenWord[][] {
         previousWord !== undefined &&
         sentence.length < MAX_SENTENCE_WORD_COUNT &&
         !endsSentence(previousWord, word) &&
-        (previousWord.segment === segment || continuesInNextSegment(previousWord, word));
+        (previousWord.segment === segment ||
+          continuesInNextSegment(previousWord, word, maxPauseMs));
       if (!isContinuation) {
         sentence = [];
         sentences.push(sentence);

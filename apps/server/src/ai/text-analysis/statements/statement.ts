@@ -13,6 +13,8 @@ export interface Word extends SpokenWord {
   tag: string;
   /** The stem of a content word; undefined for a function word. */
   term: string | undefined;
+  /** Whether it is probably misrecognized: in no dictionary, not a name, and rare in the transcript. */
+  isDoubtful: boolean;
 }
 
 /** A sentence, or some clauses of a long one, rewritten as a line of notes. */

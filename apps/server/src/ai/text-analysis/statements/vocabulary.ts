@@ -6,6 +6,8 @@ const NUMBER_WORDS = createWordSet(`
   thousand million billion trillion
 `);
 
+const NUMBER_PATTERN = new RegExp(`^(?:\\d|(?:${[...NUMBER_WORDS].join('|')})(?:-|$))`);
+
 export const DAY_WORDS = createWordSet(`
   monday tuesday wednesday thursday friday saturday sunday today tomorrow tonight yesterday
 `);
@@ -26,7 +28,7 @@ export const VAGUE_WORDS = createWordSet(`
 `);
 
 export function isNumber(normal: string): boolean {
-  return /^\d/.test(normal) || NUMBER_WORDS.has(normal.split('-', 1).join(''));
+  return NUMBER_PATTERN.test(normal);
 }
 
 export function isNegation(normal: string): boolean {

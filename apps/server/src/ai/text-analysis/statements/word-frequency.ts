@@ -11,17 +11,26 @@ const CORPUS_WORD_COUNT = 51_000_000;
 /** Added to every count, so that a misrecognized word is no more remarkable than a rare one. */
 const SMOOTHING_COUNT = 100;
 
-const countsByWord = new Map<string, number>();
+/** The list capitalizes the words that usually have a capital, such as names. */
+const usualSpellings = new Map<string, string>();
 const countsByTerm = new Map<string, number>();
 for (const { word, count } of WORD_COUNTS) {
   const normal = word.toLowerCase();
   const term = getTerm(normal);
-  countsByWord.set(normal, count);
+  usualSpellings.set(normal, word);
   countsByTerm.set(term, (countsByTerm.get(term) ?? 0) + count);
 }
 
 export function isKnownWord(normal: string): boolean {
-  return countsByWord.has(normal);
+  return usualSpellings.has(normal);
+}
+
+export function isUsuallyLowerCase(normal: string): boolean {
+  return usualSpellings.get(normal) === normal;
+}
+
+export function isKnownTerm(term: string): boolean {
+  return countsByTerm.has(term);
 }
 
 /** Returns the probability that a word of everyday spoken English has the stem `term`. */

@@ -8,8 +8,9 @@ const DECISION_PATTERN = createCuePattern(`
   (?<!be )(?:decided|agreed|settled on|opted|voted)(?= \\w), (?:we|all) agree (?:on|that|to),
   (?:we|board|committee|council|team|is|was|been)(?:'ve| have| has)? (?:approved|rejected|chose|chosen),
   (?:the|our|final) decision (?:is|was), ^(?:final )?decision,
+  ^(?:okay |ok )?so (?:then )?we(?:'ll| will|'re going to| are going to) (?:have|make) (?:an?|the|no) (?!look|break|discussion|presentation),
   (?:we'll|we will|we're|we are|let's)(?: just| going to)? (?:go(?:ing)?|stick(?:ing)?) (?:with|for|ahead with),
-  (?:we'll|we will|we're going to|we are going to|let's)(?: just| not)? (?:use|keep|drop|cancel|postpone|switch|choose|stick to|scrap|skip the),
+  (?:we'll|we will|we're going to|we are going to|let's)(?: just| not)? (?:use|keep(?! you| going| on| in)|drop|cancel|postpone|switch|choose|stick to|scrap|skip the),
   (?:we won't|we will not|we're not going to|we are not going to) (?!be|go into|talk|get|know)\\w+
 `);
 const PROPOSAL_PATTERN = createCuePattern(`

@@ -1,8 +1,17 @@
-import type { LineReference, SummaryRequest, SummaryResponse } from '@earmark/contract/summaries';
+import type {
+  LineReference,
+  SummaryRequest,
+  SummaryResponse,
+  SummaryTemplate,
+} from '@earmark/contract/summaries';
 
 import { findTasks, type Task } from '../actions/action-items';
 import { resolveDueDate } from '../actions/due-dates';
-import { analyzeTranscript, type TranscriptAnalysis } from '../analysis/analyze-transcript';
+import {
+  analyzeTranscript,
+  listSubstantialNotes,
+  type TranscriptAnalysis,
+} from '../analysis/analyze-transcript';
 import { createLineReference, type Note } from '../analysis/notes';
 import { excludeNotes, sortNotes } from '../analysis/select-notes';
 import { truncateText } from '../statements/note-text';
@@ -13,6 +22,7 @@ import { SECTION_HEADINGS, type SectionHeading } from './section-headings';
 import { excludeTasks, isTopicSection, type NoteGroup, SECTION_WRITERS } from './sections';
 import { renderSummary } from './summary-document';
 
+const PRESENTATION_TEMPLATES: SummaryTemplate[] = ['class', 'speech', 'interview'];
 /** A recording with so few statements is its own summary. */
 const MAX_MEMO_STATEMENT_COUNT = 2;
 const MAX_FALLBACK_POINT_COUNT = 3;
@@ -59,7 +69,7 @@ function distributeNotes(
   const needsTopics = topicHeadings.length === 0 && shownNotes.length === 0;
   shownNotes.push(...bookmarkedNotes);
 
-  const unusedNotes = excludeTasks(excludeNotes(analysis.notes, shownNotes), tasks);
+  const unusedNotes = excludeTasks(excludeNotes(listSubstantialNotes(analysis), shownNotes), tasks);
   const newPoints = selectKeyPoints(analysis, unusedNotes);
   const rankedPoints =
     newPoints.length > 0
@@ -73,7 +83,8 @@ function distributeNotes(
 
 export function generateSummary(request: SummaryRequest): SummaryResponse {
   const analysis = analyzeTranscript(request);
-  const tasks = request.language === 'en' ? findTasks(analysis) : [];
+  const isPresentation = PRESENTATION_TEMPLATES.includes(request.template);
+  const tasks = request.language === 'en' ? findTasks({ ...analysis, isPresentation }) : [];
   const { keyPoints, sections } = distributeNotes(analysis, tasks, request);
   const keyPointLines = [
     ...writeOverview(analysis, request.template),
@@ -92,7 +103,7 @@ export function generateSummary(request: SummaryRequest): SummaryResponse {
     actionItems: tasks.map((task) => ({
       ...createLineReference(task),
       assigneeName: task.assigneeName,
-      dueDate: resolveDueDate(task.deadlineText, request.recordedAt),
+      dueDate: resolveDueDate(`${task.text}. ${task.acceptance?.text ?? ''}`, request.recordedAt),
     })),
   });
 }

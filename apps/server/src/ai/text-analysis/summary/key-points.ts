@@ -3,27 +3,29 @@ import type { Note } from '../analysis/notes';
 import { selectNotes, sortNotes } from '../analysis/select-notes';
 
 const MAX_KEY_POINT_COUNT = 12;
+const MAX_MEMO_POINT_COUNT = 6;
 const MAX_BOOKMARKED_POINT_COUNT = 10;
 /** A listener taps the bookmark button during a remark or shortly after it. */
-const BOOKMARK_LOOKBACK_MS = 20_000;
-const BOOKMARK_LOOKAHEAD_MS = 5000;
-const AT_BOOKMARK_EMPHASIS = 4;
+const BOOKMARK_LOOKBACKS_MS = [0, 10_000, 30_000];
 
 function getKeyPointCount(wordCount: number): number {
-  return Math.min(MAX_KEY_POINT_COUNT, Math.round(4.5 + wordCount / 6000));
+  return Math.min(MAX_KEY_POINT_COUNT, Math.round(2.5 + Math.sqrt(wordCount) / 28));
 }
 
+/** Returns the best note in the narrowest window before `timeMs` that has one. */
 function findBookmarkedNote({ notes, termWeights }: TranscriptAnalysis, timeMs: number): Note[] {
-  const isWithin = ({ segments }: Note, lookbackMs: number, lookaheadMs: number) =>
-    segments.some(
-      ({ startMs, endMs }) => endMs > timeMs - lookbackMs && startMs <= timeMs + lookaheadMs,
+  for (const lookbackMs of BOOKMARK_LOOKBACKS_MS) {
+    const nearbyNotes = notes.filter(({ statement }) =>
+      statement.segments.some(
+        ({ startMs, endMs }) => startMs <= timeMs && endMs > timeMs - lookbackMs,
+      ),
     );
-  const nearbyNotes = notes
-    .filter((note) => isWithin(note, BOOKMARK_LOOKBACK_MS, BOOKMARK_LOOKAHEAD_MS))
-    .map((note) =>
-      isWithin(note, 0, 0) ? { ...note, emphasis: note.emphasis * AT_BOOKMARK_EMPHASIS } : note,
-    );
-  return selectNotes(nearbyNotes, termWeights, 1);
+    const bestNotes = selectNotes(nearbyNotes, termWeights, 1);
+    if (bestNotes.length > 0) {
+      return bestNotes;
+    }
+  }
+  return [];
 }
 
 /** Returns the best note at each bookmark. */
@@ -37,10 +39,12 @@ export function selectBookmarkedNotes(
 
 /** Returns the best of `candidates`, taken from every part of the recording so that none is dropped. */
 export function selectKeyPoints(
-  { statements, termWeights, wordCount }: TranscriptAnalysis,
+  { statements, termWeights, topics, wordCount }: TranscriptAnalysis,
   candidates: Note[],
 ): Note[] {
-  const count = getKeyPointCount(wordCount);
+  // A memo on one subject reads best as one list.
+  const isMemo = topics.length <= 1 && candidates.length <= MAX_MEMO_POINT_COUNT;
+  const count = isMemo ? candidates.length : getKeyPointCount(wordCount);
   const partCount = Math.ceil(count / 2);
   const selectedNotes: Note[] = [];
   for (let partIndex = 0; partIndex < partCount; partIndex += 1) {

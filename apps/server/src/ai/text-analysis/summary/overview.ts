@@ -6,16 +6,16 @@ import { createLineReference } from '../analysis/notes';
 
 /** A shorter recording is covered by its other key points. */
 const MIN_WORD_COUNT = 400;
-const MAX_SUBJECT_COUNT = 7;
+const MAX_SUBJECT_COUNT = 6;
 const MIN_MENTION_COUNT = 2;
 
-const RECORDING_NOUNS: Record<SummaryTemplate, string> = {
-  meeting: 'meeting',
-  class: 'class',
-  speech: 'speech',
-  brainstorm: 'session',
-  interview: 'interview',
-  general: 'recording',
+const WORDINGS: Record<SummaryTemplate, [main: string, other: string]> = {
+  meeting: ['The meeting was about', 'The group also discussed'],
+  class: ['The class was about', 'It also covered'],
+  speech: ['The speech was about', 'It also addressed'],
+  brainstorm: ['The session was about', 'The group also discussed'],
+  interview: ['The interview was about', 'It also covered'],
+  general: ['The recording is about', 'It also covers'],
 };
 
 const listFormat = new Intl.ListFormat('en');
@@ -40,9 +40,10 @@ export function writeOverview(
   if (!mainSubject || otherSubjects.length === 0) {
     return [];
   }
+  const [mainWording, otherWording] = WORDINGS[template];
   return [
     createLineReference({
-      text: `The ${RECORDING_NOUNS[template]} was about ${mainSubject} and also covered ${listFormat.format(otherSubjects)}.`,
+      text: `${mainWording} ${mainSubject}. ${otherWording} ${listFormat.format(otherSubjects)}.`,
       segments: [...new Set(subjects.flatMap(({ firstStatement }) => firstStatement.segments))],
     }),
   ];

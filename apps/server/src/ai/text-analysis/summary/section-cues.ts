@@ -1,6 +1,7 @@
+import { joinNormalForms, type Statement } from '../statements/statement';
 import { createCuePattern } from '../statements/vocabulary';
 
-export const DEFINITION_PATTERN = createCuePattern(`
+const DEFINITION_PATTERN = createCuePattern(`
   (?:is|are|'s|'re)(?: also| often| sometimes)? (?:called|defined as|known as|termed), refers? to,
   stands for, (?<!(?:which|that|this|it|by|a|the|no|all) )means(?! that| we| you), is short for,
   we (?:call|define), definition of, (?<!(?:that|this|it) )is when,
@@ -8,10 +9,17 @@ export const DEFINITION_PATTERN = createCuePattern(`
 `);
 
 /** "A tensor is a…": a bare or indefinite subject, described by an indefinite noun. */
-export const COPULA_DEFINITION_TAGS =
-  /^(?:DET )?(?:(?:ADJ|NOUN|PROPN) ){0,2}(?:NOUN|PROPN) AUX DET /;
-export const COPULA_DEFINITION_PATTERN =
+const COPULA_DEFINITION_TAGS = /^(?:DET )?(?:(?:ADJ|NOUN|PROPN) ){0,2}(?:NOUN|PROPN) AUX DET /;
+const COPULA_DEFINITION_PATTERN =
   /^(?!(?:the|this|that|these|those|another|each|every|today|one|first|next|last) )(?:\S+ ){1,4}(?:is|are) (?:an?|the) (?!very|really|good|great|bit|little|lot|same|best|most|only)/;
+
+export function isDefinition({ words, cueText }: Statement): boolean {
+  return (
+    DEFINITION_PATTERN.test(cueText) ||
+    (COPULA_DEFINITION_PATTERN.test(joinNormalForms(words)) &&
+      COPULA_DEFINITION_TAGS.test(words.map(({ tag }) => tag).join(' ')))
+  );
+}
 
 export const ASSIGNMENT_PATTERN = createCuePattern(`
   homework, assignments?, problem sets?, worksheets?, (?:is|are|it's) due(?! to), exam, quiz, midterm,
@@ -27,7 +35,8 @@ export const THESIS_PATTERN = createCuePattern(`
 `);
 
 export const CONVICTION_PATTERN = createCuePattern(`
-  never, always, every, must, cannot, shall, nothing, let us, not .+ but, no \\w+ (?:is|can), greatest
+  never, always, every, must, cannot, shall, nothing, let us, not .+ but, no \\w+ (?:is|can), greatest,
+  is no
 `);
 
 export const IDEA_PATTERN = createCuePattern(`

@@ -1,27 +1,32 @@
 import { formatTask, type Task } from '../actions/action-items';
-import { listTopicNotes, type TranscriptAnalysis } from '../analysis/analyze-transcript';
+import {
+  listSubstantialNotes,
+  listTopicNotes,
+  type TranscriptAnalysis,
+} from '../analysis/analyze-transcript';
+import { rateWording } from '../analysis/note-quality';
 import { createNote, type Note } from '../analysis/notes';
 import { excludeNotes, scoreNote, selectNotes } from '../analysis/select-notes';
-import { joinNormalForms } from '../statements/statement';
+import { isShortAnswer } from '../statements/replies';
+import type { Statement } from '../statements/statement';
 import { findDecisions } from './decisions';
-import { findExchanges, findOpenQuestions, listQuestions, rateQuestion } from './questions';
+import { findExchanges, findIdeaQuestions, findOpenQuestions, rateQuestion } from './questions';
 import {
   ASSIGNMENT_PATTERN,
   CONVICTION_PATTERN,
-  COPULA_DEFINITION_PATTERN,
-  COPULA_DEFINITION_TAGS,
-  DEFINITION_PATTERN,
   IDEA_PATTERN,
+  isDefinition,
   THESIS_PATTERN,
 } from './section-cues';
 import type { SectionHeading } from './section-headings';
 
 const NOTES_PER_TOPIC = 3;
 const IDEAS_PER_THEME = 6;
+const MIN_QUESTION_RATE = 0.9;
 const QUOTE_COUNT = 3;
 const MIN_QUOTE_WORD_COUNT = 6;
 const MAX_QUOTE_WORD_COUNT = 24;
-const CUE_EMPHASIS = 3;
+const CONVICTION_EMPHASIS = 2;
 /** A thesis is stated in this opening share of a speech. */
 const OPENING_SHARE = 0.2;
 
@@ -76,61 +81,64 @@ export function excludeTasks(notes: Note[], tasks: Task[]): Note[] {
   return notes.filter(({ statement }) => !taskStatements.has(statement));
 }
 
-function isDefinition(note: Note): boolean {
-  const { words } = note.statement;
-  return (
-    hasCue(note, DEFINITION_PATTERN) ||
-    (COPULA_DEFINITION_PATTERN.test(joinNormalForms(words)) &&
-      COPULA_DEFINITION_TAGS.test(words.map(({ tag }) => tag).join(' ')))
-  );
-}
-
 /** A quote is a whole sentence of one segment, exactly as transcribed. */
 function isQuotable({ statement: { text, segments, words }, sources }: Note): boolean {
   return (
     sources.length === 1 &&
     words.length >= MIN_QUOTE_WORD_COUNT &&
     words.length <= MAX_QUOTE_WORD_COUNT &&
-    !/["“”\d]/.test(text) &&
+    !/["“”\d]|\b(?:I will|I'll|also|another|these|this)\b/.test(text) &&
     segments.some((segment) => segment.text.includes(text))
   );
 }
 
-function emphasizeCue(note: Note, pattern: RegExp): Note {
-  return hasCue(note, pattern) ? { ...note, quality: note.quality * CUE_EMPHASIS } : note;
-}
-
 const writeTopics: SectionWriter = (context) =>
-  groupByTopic(excludeTasks(context.analysis.notes, context.tasks), context, NOTES_PER_TOPIC);
+  groupByTopic(
+    excludeTasks(listSubstantialNotes(context.analysis), context.tasks),
+    context,
+    NOTES_PER_TOPIC,
+  );
 
 const writeThesis: SectionWriter = (context) => {
   const { notes } = context.analysis;
   const openingNotes = notes.slice(0, Math.max(3, notes.length * OPENING_SHARE));
-  return selectList(
-    openingNotes.map((note) => emphasizeCue(note, THESIS_PATTERN)),
-    context,
-    1,
-  );
+  // An announcement of the subject makes a poor key point but a good thesis.
+  const statedTheses = openingNotes
+    .filter((note) => hasCue(note, THESIS_PATTERN))
+    .map((note) => ({ ...note, quality: rateWording(note.statement.words) }));
+  return selectList(statedTheses.length > 0 ? statedTheses : openingNotes, context, 1);
 };
 
 const writeQuotes: SectionWriter = (context) => {
   const { notes } = context.analysis;
-  const quotes = notes
-    .filter(isQuotable)
-    .map((note) => ({
-      ...emphasizeCue(note, CONVICTION_PATTERN),
-      text: `“${note.statement.text}”`,
-    }));
+  const quotes = notes.filter(isQuotable).map((note) => ({
+    ...note,
+    emphasis:
+      (hasCue(note, CONVICTION_PATTERN) ? CONVICTION_EMPHASIS : 1) / Math.sqrt(note.wordCount),
+    text: `“${note.statement.text}”`,
+  }));
   // A short speech keeps most of its sentences for its arguments.
   return selectList(quotes, context, Math.min(QUOTE_COUNT, Math.ceil(notes.length / 15)));
 };
 
+/** Returns the ideas that have no verb, such as "Or maybe a referral program". */
+function findIdeaFragments(statements: Statement[]): Note[] {
+  return statements.flatMap((statement, index) =>
+    !statement.isWellFormed &&
+    /^(?:Maybe|Perhaps) an? /.test(statement.text) &&
+    isShortAnswer(statement)
+      ? createNote([statement], statement, index)
+      : [],
+  );
+}
+
 const writeIdeas: SectionWriter = (context) => {
   const { notes, statements } = context.analysis;
   const ideas = [
-    ...notes,
-    ...listQuestions(statements).filter(({ statement }) => !statement.isDependent),
-  ].filter((note) => hasCue(note, IDEA_PATTERN));
+    ...notes.filter((note) => hasCue(note, IDEA_PATTERN)),
+    ...findIdeaQuestions(statements),
+    ...findIdeaFragments(statements),
+  ];
   return groupByTopic(excludeTasks(ideas, context.tasks), context, IDEAS_PER_THEME);
 };
 
@@ -143,8 +151,10 @@ const writeNextSteps: SectionWriter = (context) => {
   return selectList([...steps, ...findDecisions(analysis)], context);
 };
 
-const writeExchanges: SectionWriter = ({ analysis }) =>
+const writeExchanges: SectionWriter = ({ analysis, tasks }) =>
   findExchanges(analysis)
+    .filter(({ question }) => !tasks.some(({ statement }) => statement === question.statement))
+    .filter(({ question }) => analysis.isShort || rateQuestion(question) >= MIN_QUESTION_RATE)
     .map(({ question, answers }) => {
       const answerScore = answers.reduce(
         (total, note) => total + scoreNote(note, analysis.termWeights),
@@ -153,7 +163,7 @@ const writeExchanges: SectionWriter = ({ analysis }) =>
       return { question, answers, score: rateQuestion(question) * Math.sqrt(answerScore) };
     })
     .sort((left, right) => right.score - left.score)
-    .slice(0, getListLength(analysis))
+    .slice(0, 2 * getListLength(analysis))
     .sort((left, right) => left.question.statementIndex - right.question.statementIndex)
     .map(({ question, answers }) => ({ subheading: question.text, notes: answers }));
 
@@ -164,7 +174,11 @@ export const SECTION_WRITERS: Record<SectionHeading, SectionWriter> = {
   Decisions: (context) => selectList(findDecisions(context.analysis), context),
   'Open questions': (context) =>
     selectList(excludeTasks(findOpenQuestions(context.analysis), context.tasks), context),
-  Definitions: (context) => selectList(context.analysis.notes.filter(isDefinition), context),
+  Definitions: (context) =>
+    selectList(
+      context.analysis.notes.filter(({ statement }) => isDefinition(statement)),
+      context,
+    ),
   Assignments: (context) =>
     selectList(
       context.analysis.notes.filter((note) => hasCue(note, ASSIGNMENT_PATTERN)),

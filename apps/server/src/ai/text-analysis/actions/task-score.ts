@@ -1,0 +1,68 @@
+import type { TranscriptAnalysis } from '../analysis/analyze-transcript';
+import { rateWording } from '../analysis/note-quality';
+import { hasDanglingReference } from '../statements/references';
+import { joinNormalForms, listTerms, type Word } from '../statements/statement';
+import { hasDeadline, IMMEDIATE_PATTERN, startsWithTaskVerb } from './task-cues';
+import type { TaskMention } from './task-mentions';
+
+const TASK_VERB_BONUS = 1.5;
+const DEADLINE_BONUS = 2;
+const ACCEPTANCE_BONUS = 1.5;
+const IMMEDIATE_PENALTY = 1.5;
+/** In a memo or a stand-up, nearly every "I'll" is a task; in a long discussion, few are. */
+const SHORT_RECORDING_BONUS = 1;
+/** "We'll" announces the agenda as a conversation opens, and hands out tasks as it closes. */
+const OPENING_PENALTY = 0.5;
+const CLOSING_BONUS = 1;
+const EDGE_SHARE = 0.1;
+
+const MIN_TASK_SCORE = 2.5;
+/** In a long lecture, speech or interview, "we must" and "I'll" are mostly rhetoric. */
+const MIN_PRESENTATION_TASK_SCORE = 4.5;
+const MIN_WORDING_RATE = 0.56;
+const MAX_TASK_WORD_COUNT = 32;
+
+export interface Conversation extends Pick<
+  TranscriptAnalysis,
+  'statements' | 'speakerLabels' | 'isShort'
+> {
+  isPresentation?: boolean;
+}
+
+function getPositionBonus(statementIndex: number, { statements, isShort }: Conversation): number {
+  if (isShort) {
+    return SHORT_RECORDING_BONUS;
+  }
+  if (statementIndex < statements.length * EDGE_SHARE) {
+    return -OPENING_PENALTY;
+  }
+  return statementIndex >= statements.length * (1 - EDGE_SHARE) ? CLOSING_BONUS : 0;
+}
+
+/** Whether a reader could act on `words` without the transcript. */
+export function isClearTask(words: Word[], { isShort }: Conversation): boolean {
+  return (
+    words.length <= MAX_TASK_WORD_COUNT &&
+    listTerms(words.slice(1)).length > 0 &&
+    !hasDanglingReference(words) &&
+    // A deadline outweighs a poor rating, which may only come from an unusual product name.
+    (isShort || hasDeadline(words) || rateWording(words) >= MIN_WORDING_RATE)
+  );
+}
+
+export function isLikelyTask(
+  { words, strength }: TaskMention,
+  isAccepted: boolean,
+  statementIndex: number,
+  conversation: Conversation,
+): boolean {
+  const score =
+    strength +
+    (startsWithTaskVerb(words) ? TASK_VERB_BONUS : 0) +
+    (hasDeadline(words) ? DEADLINE_BONUS : 0) +
+    (isAccepted ? ACCEPTANCE_BONUS : 0) -
+    (IMMEDIATE_PATTERN.test(joinNormalForms(words)) ? IMMEDIATE_PENALTY : 0) +
+    getPositionBonus(statementIndex, conversation);
+  const isLongPresentation = conversation.isPresentation && !conversation.isShort;
+  return score >= (isLongPresentation ? MIN_PRESENTATION_TASK_SCORE : MIN_TASK_SCORE);
+}
