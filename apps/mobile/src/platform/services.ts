@@ -10,13 +10,17 @@ import type { AudioPlayer } from './audio-player';
 import type { Battery } from './battery';
 import type { DeviceLink } from './device-link';
 import type { DocumentPicker } from './document-picker';
+import type { ExternalStorage } from './external-storage';
 import type { FileStore } from './file-store';
 import type { KeepAwake } from './keep-awake';
 import type { LockScreenTimer } from './lock-screen-timer';
 import type { NetworkMonitor } from './network-monitor';
 import type { PcmRecorder } from './pcm-recorder';
+import type { PdfRenderer } from './pdf-renderer';
 import type { Permissions } from './permissions';
 import type { SecretStore } from './secret-store';
+import type { ComputeSha256 } from './sha256';
+import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
 import { useRequiredContext } from './use-required-context';
 
@@ -27,17 +31,21 @@ export interface Services {
   audioMode: AudioMode;
   audioPlayer: AudioPlayer;
   battery: Battery;
+  computeSha256: ComputeSha256;
   createAccountApi: (connection: ApiConnection) => AccountApi;
   createAiEngine: (connection: ApiConnection) => AiEngine;
   deviceLink: DeviceLink;
   documentPicker: DocumentPicker;
+  externalStorage: ExternalStorage;
   fileStore: FileStore;
   keepAwake: KeepAwake;
   lockScreenTimer: LockScreenTimer;
   networkMonitor: NetworkMonitor;
   pcmRecorder: PcmRecorder;
+  pdfRenderer: PdfRenderer;
   permissions: Permissions;
   secretStore: SecretStore;
+  sharing: Sharing;
   sqlite: Sqlite;
 }
 
