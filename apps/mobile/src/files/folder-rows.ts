@@ -41,6 +41,22 @@ export function createFolder(database: Database, name: string): Promise<Folder> 
   });
 }
 
+/** Returns the id of the folder with the id or else the name of `folder`, inserting it if there is none. */
+export async function findOrInsertFolder(
+  database: Database,
+  folder: Omit<Folder, 'nameKey'>,
+): Promise<string> {
+  const nameKey = getNameKey(folder.name);
+  const existingFolder =
+    (await getFolder(database, folder.id)) ??
+    (await database.select().from(folders).where(eq(folders.nameKey, nameKey)).get());
+  if (existingFolder) {
+    return existingFolder.id;
+  }
+  await database.insert(folders).values({ ...folder, nameKey });
+  return folder.id;
+}
+
 export function renameFolder(database: Database, folderId: string, name: string): Promise<void> {
   return database.transaction(async (transaction) => {
     const nameColumns = await buildNameColumns(transaction, name, folderId);

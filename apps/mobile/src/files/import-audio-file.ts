@@ -1,4 +1,3 @@
-import { formatSize } from '@/formatting/format-quantity';
 import type { PickedDocument } from '@/platform/document-picker';
 import { UserFacingError } from '@/platform/user-facing-error';
 import { createId } from '@/storage/create-id';
@@ -7,10 +6,9 @@ import type { NewRecording } from '@/storage/recording-rows';
 import type { Recording } from '@/storage/schema/recordings';
 
 import { deriveTitleFromFileName } from './file-title';
+import { assertFreeSpace } from './free-space';
 import { isPlayableOn } from './playable-formats';
 import { probeAudioFile } from './probe-audio-file';
-
-const RESERVED_SPACE_BYTES = 50e6;
 
 type AudioFileFields = Pick<
   NewRecording,
@@ -27,13 +25,7 @@ export async function importAudioFile(
   platform: string,
   insertRow: (fields: AudioFileFields) => Promise<Recording>,
 ): Promise<Recording> {
-  const missingBytes =
-    source.sizeBytes + RESERVED_SPACE_BYTES - (await fileStore.getFreeSpaceBytes());
-  if (missingBytes > 0) {
-    throw new UserFacingError(
-      `Not enough storage. Free up ${formatSize(missingBytes)} and try again.`,
-    );
-  }
+  await assertFreeSpace(fileStore, source.sizeBytes);
 
   const id = createId();
   let filePath = `${temporaryDirectory}/${id}`;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackupProvider } from '@/backup/BackupProvider';
 import { DevicesProvider } from '@/devices/DevicesProvider';
 import { RecycleBinProvider } from '@/files/RecycleBinProvider';
 import { JobQueueProvider } from '@/jobs/JobQueueProvider';
@@ -19,7 +20,9 @@ export function FeatureProviders({ children }: { children: ReactNode }) {
           <JobQueueProvider handlers={JOB_HANDLERS}>
             <VoiceprintSyncProvider>
               <RecycleBinProvider>
-                <DevicesProvider>{children}</DevicesProvider>
+                <DevicesProvider>
+                  <BackupProvider>{children}</BackupProvider>
+                </DevicesProvider>
               </RecycleBinProvider>
             </VoiceprintSyncProvider>
           </JobQueueProvider>
