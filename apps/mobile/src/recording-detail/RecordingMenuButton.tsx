@@ -20,6 +20,8 @@ export function RecordingMenuButton({ recording }: { recording: Recording }) {
           disabled: recording.transcriptStatus !== 'done',
           onPress: () => router.push({ pathname: '/ask', params: { recordingId: recording.id } }),
         },
+        fileActions.export,
+        fileActions.copy,
         fileActions.rename,
         fileActions.move,
         fileActions.delete,
