@@ -3,6 +3,7 @@ import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 
 import { getUser } from '../account/users';
 import type { Database } from '../database/connection';
+import { cachePreparedQuery } from '../database/prepared-query';
 import { sessions } from '../database/schema';
 import { getDatabaseTime } from '../database/time';
 import { ApiError } from '../http/api-error';
@@ -12,6 +13,21 @@ import { computeHash } from './hashing';
 import { createToken, getSignedUserId } from './tokens';
 
 const SESSION_IDLE_LIFETIME_SEC = SESSION_IDLE_LIFETIME_DAYS * secondsInDay;
+
+const getSessionQuery = cachePreparedQuery((database) =>
+  database
+    .select({
+      isRenewalDue: sql<boolean>`${sessions.lastUsedAt} < ${getDatabaseTime(-secondsInDay)}`,
+    })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.lastUsedAt, getDatabaseTime(-SESSION_IDLE_LIFETIME_SEC)),
+      ),
+    )
+    .prepare('get_session'),
+);
 
 function createUnauthorizedError(): ApiError {
   return new ApiError('unauthorized', 'Sign in to continue.');
@@ -33,20 +49,18 @@ export async function verifySession(context: AuthContext, token: string): Promis
     throw createUnauthorizedError();
   }
 
-  const matchesToken = eq(sessions.tokenHash, computeHash(authSecret, 'token', token));
-  const [session] = await database
-    .select({
-      isRenewalDue: sql<boolean>`${lt(sessions.lastUsedAt, getDatabaseTime(-secondsInDay))}`,
-    })
-    .from(sessions)
-    .where(and(matchesToken, gt(sessions.lastUsedAt, getDatabaseTime(-SESSION_IDLE_LIFETIME_SEC))));
+  const tokenHash = computeHash(authSecret, 'token', token);
+  const [session] = await getSessionQuery(database).execute({ tokenHash });
   if (!session) {
     // Throws `account_deleted` if the session ended because its account did.
     await getUser(database, userId);
     throw createUnauthorizedError();
   }
   if (session.isRenewalDue) {
-    await database.update(sessions).set({ lastUsedAt: getDatabaseTime() }).where(matchesToken);
+    await database
+      .update(sessions)
+      .set({ lastUsedAt: getDatabaseTime() })
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   return userId;
 }

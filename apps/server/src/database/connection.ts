@@ -67,7 +67,9 @@ export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseCo
   });
   // An error event without a listener, on an idle or a checked-out client, would end the process.
   const logConnectionError = (error: Error) => {
-    logger.warn({ err: error }, 'PostgreSQL connection lost');
+    if (!pool.ending) {
+      logger.warn({ err: error }, 'PostgreSQL connection lost');
+    }
   };
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));

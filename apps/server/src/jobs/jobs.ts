@@ -5,6 +5,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { and, eq, isNull, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
+import { cachePreparedQuery } from '../database/prepared-query';
 import { jobs } from '../database/schema';
 import { getDatabaseTime } from '../database/time';
 import { ApiError, createNotFoundError } from '../http/api-error';
@@ -28,9 +29,13 @@ interface JobKey {
   userId: string;
 }
 
-function matchJob({ id, userId }: JobKey): SQL | undefined {
-  return and(eq(jobs.id, id), eq(jobs.userId, userId));
-}
+const getJobStateQuery = cachePreparedQuery((database) =>
+  database
+    .select({ status: jobs.status, progressPercent: jobs.progressPercent, output: jobs.output })
+    .from(jobs)
+    .where(and(eq(jobs.id, sql.placeholder('id')), eq(jobs.userId, sql.placeholder('userId'))))
+    .prepare('get_job_state'),
+);
 
 /** Stores and queues a job. `transaction` must hold the lock of `lockUser`. */
 export async function insertJob(transaction: Database, job: NewJob): Promise<AcceptedJob> {
@@ -51,11 +56,8 @@ export async function insertJob(transaction: Database, job: NewJob): Promise<Acc
   return { jobId };
 }
 
-export async function getJobState(database: Database, key: JobKey): Promise<JobState> {
-  const [job] = await database
-    .select({ status: jobs.status, progressPercent: jobs.progressPercent, output: jobs.output })
-    .from(jobs)
-    .where(matchJob(key));
+export async function getJobState(database: Database, { id, userId }: JobKey): Promise<JobState> {
+  const [job] = await getJobStateQuery(database).execute({ id, userId });
   if (!job) {
     throw createNotFoundError();
   }
@@ -74,8 +76,9 @@ async function deleteJobs(store: UploadStore, condition: SQL | undefined): Promi
 }
 
 /** Erases the job and its audio. A worker that is running it stops at its next lease check. */
-export async function deleteJob(store: UploadStore, key: JobKey): Promise<void> {
-  if ((await deleteJobs(store, matchJob(key))) === 0) {
+export async function deleteJob(store: UploadStore, { id, userId }: JobKey): Promise<void> {
+  const deletedCount = await deleteJobs(store, and(eq(jobs.id, id), eq(jobs.userId, userId)));
+  if (deletedCount === 0) {
     throw createNotFoundError();
   }
 }
