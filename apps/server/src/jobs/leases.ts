@@ -26,6 +26,15 @@ function matchLease({ jobId, leaseId }: Lease): SQL | undefined {
   return and(eq(jobs.id, jobId), eq(jobs.leaseId, leaseId));
 }
 
+/** Returns the number of attempts counted against the job; 0 if it has been deleted. */
+export async function getAttemptCount(database: Database, jobId: string): Promise<number> {
+  const [job] = await database
+    .select({ attemptCount: jobs.attemptCount })
+    .from(jobs)
+    .where(eq(jobs.id, jobId));
+  return job?.attemptCount ?? 0;
+}
+
 /** Starts an attempt. Returns undefined if the job has been finished or deleted. */
 export async function acquireLease(database: Database, jobId: string): Promise<Lease | undefined> {
   const leaseId = randomUUID();

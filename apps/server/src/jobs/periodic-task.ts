@@ -11,7 +11,7 @@ interface PeriodicTaskOptions {
 
 /** Calls `run` now, and again `intervalMs` after each run ends, so that runs never overlap. */
 export function startPeriodicTask({ intervalMs, run, onError }: PeriodicTaskOptions): PeriodicTask {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let currentRun = runAndReschedule();
 
   async function runAndReschedule(): Promise<void> {

@@ -5,15 +5,22 @@ import { retryWhileUnavailable } from '../database/retry';
 import { deleteJobUpload } from '../uploads/uploads';
 import { computeOutput, getPermanentFailure, type JobResources } from './compute-output';
 import type { JobOutput } from './job-types';
-import { acquireLease, finishJob, type Lease, requeueJob, saveProgress } from './leases';
+import {
+  acquireLease,
+  finishJob,
+  getAttemptCount,
+  type Lease,
+  requeueJob,
+  saveProgress,
+} from './leases';
 import { startPeriodicTask } from './periodic-task';
 
 export const MAX_ATTEMPT_COUNT = 5;
 /**
- * A file that crashes the engine fails every job that runs beside it. From this attempt on, jobs
- * run one at a time among themselves, so that only the faulty one uses up its attempts.
+ * A file that crashes the engine fails every job that runs beside it. After this many attempts,
+ * jobs run one at a time among themselves, so that only the faulty one uses up its attempts.
  */
-const FIRST_SERIALIZED_ATTEMPT = 4;
+const CONCURRENT_ATTEMPT_COUNT = 3;
 const PROGRESS_INTERVAL_MS = 500;
 const MAX_UNFINISHED_PROGRESS_PERCENT = 99;
 const ATTEMPTS_EXHAUSTED_OUTPUT: JobOutput = {
@@ -34,7 +41,7 @@ type AttemptOutcome =
   | { action: 'requeue'; attemptCount: number; delaySec: number };
 
 /** Computes the output while saving progress, and aborts the engine when the lease is lost. */
-async function runAttempt(context: JobContext, lease: Lease): Promise<AttemptOutcome> {
+async function computeOutcome(context: JobContext, lease: Lease): Promise<AttemptOutcome> {
   const { database, logger, shutdownSignal } = context;
   const abortController = new AbortController();
   const { signal } = abortController;
@@ -53,9 +60,7 @@ async function runAttempt(context: JobContext, lease: Lease): Promise<AttemptOut
   });
 
   try {
-    const runEngine = () => computeOutput(context, lease, { signal, onProgress });
-    const isSerialized = lease.attemptCount >= FIRST_SERIALIZED_ATTEMPT;
-    const output = await (isSerialized ? context.runSerially(runEngine) : runEngine());
+    const output = await computeOutput(context, lease, { signal, onProgress });
     return { action: 'finish', output };
   } catch (error) {
     if (signal.aborted || shutdownSignal.aborted) {
@@ -86,8 +91,7 @@ async function saveOutcome(context: JobContext, lease: Lease, outcome: AttemptOu
   }
 }
 
-/** Makes one attempt at the job. Safe to call for a job that is running, finished or deleted. */
-export async function runJob(context: JobContext, jobId: string): Promise<void> {
+async function runAttempt(context: JobContext, jobId: string): Promise<void> {
   const { database, logger, shutdownSignal } = context;
   const lease = await retryWhileUnavailable(() => acquireLease(database, jobId), shutdownSignal);
   if (!lease) {
@@ -98,6 +102,20 @@ export async function runJob(context: JobContext, jobId: string): Promise<void> 
   const outcome: AttemptOutcome =
     lease.attemptCount > MAX_ATTEMPT_COUNT
       ? { action: 'finish', output: ATTEMPTS_EXHAUSTED_OUTPUT }
-      : await runAttempt(context, lease);
+      : await computeOutcome(context, lease);
   await retryWhileUnavailable(() => saveOutcome(context, lease, outcome), shutdownSignal);
+}
+
+/** Makes one attempt at the job. Safe to call for a job that is running, finished or deleted. */
+export async function runJob(context: JobContext, jobId: string): Promise<void> {
+  const { database, shutdownSignal, runSerially } = context;
+  const attemptCount = await retryWhileUnavailable(
+    () => getAttemptCount(database, jobId),
+    shutdownSignal,
+  );
+  if (attemptCount < CONCURRENT_ATTEMPT_COUNT) {
+    await runAttempt(context, jobId);
+  } else {
+    await runSerially(runAttempt, context, jobId);
+  }
 }
