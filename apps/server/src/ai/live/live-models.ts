@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
-import { getVoiceActivityModelPath, listRecognitionModels } from '../models/model-paths';
-import { createRecognizer, type Recognizer } from '../speech/recognizer';
+import { getVoiceActivityModelPath } from '../models/model-paths';
+import { loadRecognizers } from '../speech/recognizer';
 import { createVoiceDetector, type VoiceDetector } from '../speech/voice-detector';
 import type { Word } from '../speech/word';
 import { startDirectionProcess } from '../translation/direction-process';
@@ -21,24 +21,14 @@ export async function loadLiveModels(
   modelDirectory: string,
   coreCount: number,
 ): Promise<LiveModels> {
-  const recognizers = new Map<string, Recognizer>();
-  for (const model of listRecognitionModels(modelDirectory)) {
-    const recognizer = await createRecognizer(model);
-    for (const language of model.languages) {
-      recognizers.set(language, recognizer);
-    }
-  }
+  const getRecognizer = await loadRecognizers(modelDirectory);
   const limitToCores = pLimit(coreCount);
 
   return {
     createVoiceDetector: () => createVoiceDetector(getVoiceActivityModelPath(modelDirectory)),
     hasIdleCore: () => limitToCores.activeCount + limitToCores.pendingCount < coreCount,
     async recognizeWords(language, samples) {
-      const recognizer = recognizers.get(language);
-      if (!recognizer) {
-        throw new RangeError(`No recognition model is installed for language "${language}"`);
-      }
-      return limitToCores(() => recognizer.recognizeWords(samples));
+      return limitToCores(() => getRecognizer(language).recognizeWords(samples));
     },
     translateText: createTranslator((direction) =>
       startDirectionProcess(modelDirectory, direction),

@@ -16,9 +16,8 @@ const MAX_SPEAKER_COUNT = 32;
 const REFINEMENT_COUNT = 2;
 
 // A phrase scores its cosine similarity to a speaker times its duration in seconds. A change of
-// speaker must gain more than these.
-const MID_SENTENCE_CHANGE_COST = 0.25;
-const BOUNDARY_CHANGE_COST = 0.03;
+// speaker must gain more than the cost for its boundary.
+const SPEAKER_CHANGE_COSTS = { sentence: 0.03, pause: 0.06, word: 0.25 };
 
 export interface Speaker {
   phrases: Phrase[];
@@ -66,8 +65,7 @@ function findSpeakerIndexes(phrases: Phrase[], speakerVoices: Voice[]): number[]
   let paths: SpeakerPath[] = speakerVoices.map((_, speakerIndex) => ({ score: 0, speakerIndex }));
   for (const phrase of phrases) {
     const bestPath = getBestPath(paths);
-    const changeScore =
-      bestPath.score - (phrase.isContinuation ? MID_SENTENCE_CHANGE_COST : BOUNDARY_CHANGE_COST);
+    const changeScore = bestPath.score - SPEAKER_CHANGE_COSTS[phrase.boundary];
     paths = speakerVoices.map((speakerVoice, speakerIndex) => {
       const ownPath = paths[speakerIndex] ?? bestPath;
       return {

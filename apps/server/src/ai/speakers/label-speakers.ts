@@ -3,7 +3,7 @@ import type { Speaker } from './diarize-phrases';
 import { getDotProduct } from './embedding';
 
 /** About one in a thousand comparisons of different people reaches this cosine similarity. */
-const MIN_MATCH_SIMILARITY = 0.66;
+const MIN_MATCH_SIMILARITY = 0.63;
 /** A speaker who resembles two people's voiceprints this equally stays unnamed. */
 const MIN_MATCH_MARGIN = 0.04;
 

@@ -1,51 +1,79 @@
-import { getDurationMs, getEnclosingRange, type TimeRange } from '../audio/time-range';
+import {
+  getDurationMs,
+  getEnclosingRange,
+  getTotalDurationMs,
+  type TimeRange,
+} from '../audio/time-range';
 import { isSentenceEnd, splitWords, splitWordsByDuration, type Word } from '../speech/word';
 import { estimateSimilarity } from './cluster-voices';
-import { type Embedding, normalizeEmbedding, type Voice } from './embedding';
+import { averageVoices, type Embedding, normalizeEmbedding, type Voice } from './embedding';
 
 const MIN_PAUSE_MS = 300;
 /** Long enough for a usable embedding, and short enough to seldom span a change of speaker. */
 const MAX_PHRASE_MS = 3_000;
 /** A word's first token can follow its first sound. */
 const ONSET_PADDING_MS = 100;
-/** Two phrases this similar leave no doubt that one speaker also says the phrase between them. */
-const CERTAIN_SIMILARITY = 0.8;
+/** Phrases this similar leave no doubt that one speaker also says the phrases between them. */
+const CERTAIN_SIMILARITY = 0.9;
+const MAX_UNSAMPLED_MS = 8_000;
+const MIN_MONOLOGUE_MS = 8_000;
 
 /** Consecutive words that are attributed to one speaker as a unit. */
 export interface Phrase extends TimeRange {
-  /** Whether the phrase continues the previous phrase's sentence without a pause. */
-  isContinuation: boolean;
+  /** What separates the phrase from the previous one. */
+  boundary: 'sentence' | 'pause' | 'word';
   /** Absent when the neighbouring phrases determine the speaker. */
   voice?: Voice;
 }
 
+function getBoundary(word: Word | undefined, nextWord: Word | undefined): Phrase['boundary'] {
+  if (!word || !nextWord || isSentenceEnd(word)) {
+    return 'sentence';
+  }
+  return nextWord.startMs - word.endMs >= MIN_PAUSE_MS ? 'pause' : 'word';
+}
+
 export function splitIntoPhrases(words: Word[]): Phrase[] {
-  const isBoundary = (word: Word, nextWord: Word) =>
-    isSentenceEnd(word) || nextWord.startMs - word.endMs >= MIN_PAUSE_MS;
-  return splitWords(words, isBoundary).flatMap((utteranceWords) =>
-    splitWordsByDuration(utteranceWords, MAX_PHRASE_MS).map((phraseWords, index) => ({
-      ...getEnclosingRange(phraseWords),
-      isContinuation: index > 0,
-    })),
+  return splitWords(words, (word, nextWord) => getBoundary(word, nextWord) !== 'word')
+    .flatMap((group) => splitWordsByDuration(group, MAX_PHRASE_MS))
+    .map((group, index, groups) => ({
+      ...getEnclosingRange(group),
+      boundary: getBoundary(groups[index - 1]?.at(-1), group[0]),
+    }));
+}
+
+/** Returns the first and last phrases, one of every sentence, and enough to bound the gaps. */
+function selectSampledPhrases(phrases: Phrase[]): Set<Phrase> {
+  const sampledPhrases = new Set<Phrase>();
+  let sampledEndMs = -Infinity;
+  let sentenceStartMs = 0;
+  phrases.forEach((phrase, index) => {
+    const nextPhrase = phrases[index + 1];
+    sentenceStartMs = phrase.boundary === 'sentence' ? phrase.startMs : sentenceStartMs;
+    const endsUnsampledSentence =
+      nextPhrase?.boundary === 'sentence' && sampledEndMs <= sentenceStartMs;
+    if (!nextPhrase || endsUnsampledSentence || phrase.endMs - sampledEndMs > MAX_UNSAMPLED_MS) {
+      sampledPhrases.add(phrase);
+      sampledEndMs = phrase.endMs;
+    }
+  });
+  return sampledPhrases;
+}
+
+function isMonologue(phrases: Phrase[]): boolean {
+  const voices = phrases.flatMap((phrase) => phrase.voice ?? []);
+  return (
+    getTotalDurationMs(phrases) >= MIN_MONOLOGUE_MS &&
+    voices.length > 1 &&
+    voices.every(
+      (voice) =>
+        estimateSimilarity(voice, averageVoices(voices.filter((other) => other !== voice))) >=
+        CERTAIN_SIMILARITY,
+    )
   );
 }
 
-/** Returns alternate phrases, each sharing its sentence with a neighbour. */
-function findDeferrablePhrases(phrases: Phrase[]): Set<Phrase> {
-  const deferrablePhrases = new Set<Phrase>();
-  phrases.forEach((phrase, index) => {
-    const previousPhrase = phrases[index - 1];
-    const nextPhrase = phrases[index + 1];
-    const isBetweenEmbeddedPhrases =
-      previousPhrase && nextPhrase && !deferrablePhrases.has(previousPhrase);
-    if (isBetweenEmbeddedPhrases && (phrase.isContinuation || nextPhrase.isContinuation)) {
-      deferrablePhrases.add(phrase);
-    }
-  });
-  return deferrablePhrases;
-}
-
-/** Adds a voice to the phrases that need one, which in a monologue is every second phrase. */
+/** Embeds a sample of one chunk's phrases, then the others unless the sample shows a monologue. */
 export async function embedPhrases(
   phrases: Phrase[],
   embedRange: (range: TimeRange) => Promise<Embedding>,
@@ -61,19 +89,13 @@ export async function embedPhrases(
     };
   }
 
-  const deferredPhrases = findDeferrablePhrases(phrases);
-  const sampledPhrases = await Promise.all(
-    phrases.map(async (phrase) => (deferredPhrases.has(phrase) ? phrase : embedPhrase(phrase))),
+  const sampledPhrases = selectSampledPhrases(phrases);
+  const firstPassPhrases = await Promise.all(
+    phrases.map(async (phrase) => (sampledPhrases.has(phrase) ? embedPhrase(phrase) : phrase)),
   );
-  return Promise.all(
-    sampledPhrases.map(async (phrase, index) => {
-      const previousVoice = sampledPhrases[index - 1]?.voice;
-      const nextVoice = sampledPhrases[index + 1]?.voice;
-      const isDetermined =
-        previousVoice &&
-        nextVoice &&
-        estimateSimilarity(previousVoice, nextVoice) >= CERTAIN_SIMILARITY;
-      return phrase.voice || isDetermined ? phrase : embedPhrase(phrase);
-    }),
-  );
+  return isMonologue(firstPassPhrases)
+    ? firstPassPhrases
+    : Promise.all(
+        firstPassPhrases.map(async (phrase) => (phrase.voice ? phrase : embedPhrase(phrase))),
+      );
 }

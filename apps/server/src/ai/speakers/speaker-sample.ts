@@ -11,7 +11,7 @@ import type { LabeledSpeaker } from './label-speakers';
 const TARGET_SAMPLE_MS = 18_000;
 const PHRASE_GAP_MS = 200;
 /** A phrase that is less like its speaker may hold a second voice. */
-const MIN_PHRASE_SIMILARITY = 0.65;
+const MIN_PHRASE_SIMILARITY = 0.7;
 
 function getSampleMs(ranges: TimeRange[]): number {
   return getTotalDurationMs(ranges) + ranges.length * PHRASE_GAP_MS;
@@ -19,10 +19,16 @@ function getSampleMs(ranges: TimeRange[]): number {
 
 /** Returns the phrases that are most typical of `speaker`, in the order in which they were spoken. */
 function selectSampleRanges({ phrases, voice: speakerVoice }: LabeledSpeaker): TimeRange[] {
+  if (!speakerVoice) {
+    return [];
+  }
   const candidates = phrases
     .map((phrase) => ({
       ...phrase,
-      similarity: phrase.voice && speakerVoice ? estimateSimilarity(phrase.voice, speakerVoice) : 0,
+      // A phrase without a voice lies between two phrases of this speaker, and is the last choice.
+      similarity: phrase.voice
+        ? estimateSimilarity(phrase.voice, speakerVoice)
+        : MIN_PHRASE_SIMILARITY,
     }))
     .filter((phrase) => phrase.similarity >= MIN_PHRASE_SIMILARITY)
     .sort((left, right) => right.similarity - left.similarity);
@@ -37,7 +43,7 @@ function selectSampleRanges({ phrases, voice: speakerVoice }: LabeledSpeaker): T
 }
 
 /** Returns a clip to enrol `speaker` from, or `undefined` if they said too little on their own. */
-export async function createSpeakerSample(
+async function createSpeakerSample(
   speaker: LabeledSpeaker,
   pcmFile: PcmFile,
 ): Promise<SpeakerSample | undefined> {
@@ -53,4 +59,21 @@ export async function createSpeakerSample(
     sampleSec: samples.length / SAMPLE_RATE_HZ,
     audioBase64: (await encodeM4a(samples)).toString('base64'),
   };
+}
+
+/** Returns the samples of the unnamed speakers. They are optional, so a failure only omits them. */
+export async function createSpeakerSamples(
+  speakers: LabeledSpeaker[],
+  pcmFile: PcmFile,
+): Promise<SpeakerSample[]> {
+  const unnamedSpeakers = speakers.filter((speaker) => speaker.voiceprintId === null);
+  try {
+    const samples = await Promise.all(
+      unnamedSpeakers.map((speaker) => createSpeakerSample(speaker, pcmFile)),
+    );
+    return samples.filter((sample) => sample !== undefined);
+  } catch (error) {
+    console.error('Encoding speaker samples failed; keeping the transcript', error);
+    return [];
+  }
 }

@@ -5,7 +5,7 @@ import sherpaOnnx from 'sherpa-onnx-node';
 
 import { convertSampleCountToMs, SAMPLE_RATE_HZ } from '../audio/pcm';
 import { runInTemporaryDirectory } from '../audio/temporary-directory';
-import type { RecognitionModel } from '../models/model-paths';
+import { listRecognitionModels, type RecognitionModel } from '../models/model-paths';
 import { BLANK_TOKEN, createDecodingGraph } from './decoding-graph';
 import { serializeFst } from './fst';
 import type { Word } from './word';
@@ -13,6 +13,8 @@ import type { Word } from './word';
 /** One encoder frame. The model drops the final punctuation mark unless the input is whole frames. */
 const FRAME_SAMPLE_COUNT = 1_280;
 const FEATURE_COUNT = 80;
+/** One call on each core is about twice as fast as splitting every call across the cores. */
+const INTRA_OP_THREAD_COUNT = 1;
 /** The model emits a token about one frame after its sound begins. */
 const TOKEN_DELAY_MS = 80;
 /** The model reports no token end, so a word is taken to end this long after its last token starts. */
@@ -72,7 +74,7 @@ export function loadNativeRecognizer(model: RecognitionModel, threadCount: numbe
   });
 }
 
-async function loadEnglishRecognizer(model: RecognitionModel, threadCount: number) {
+async function loadEnglishRecognizer(model: RecognitionModel) {
   const tokenLines = (await readFile(model.tokensPath, 'utf8')).trim().split('\n');
   const graphBytes = serializeFst(
     createDecodingGraph(tokenLines.map((line) => line.replace(/ \d+$/, ''))),
@@ -81,17 +83,14 @@ async function loadEnglishRecognizer(model: RecognitionModel, threadCount: numbe
   return runInTemporaryDirectory(async (directory) => {
     const graphPath = join(directory, 'english.fst');
     await writeFile(graphPath, graphBytes);
-    return loadNativeRecognizer(model, threadCount, graphPath);
+    return loadNativeRecognizer(model, INTRA_OP_THREAD_COUNT, graphPath);
   });
 }
 
-export async function createRecognizer(
-  model: RecognitionModel,
-  threadCount = 1,
-): Promise<Recognizer> {
+async function createRecognizer(model: RecognitionModel): Promise<Recognizer> {
   const recognizer = model.languages.includes('en')
-    ? await loadEnglishRecognizer(model, threadCount)
-    : await loadNativeRecognizer(model, threadCount);
+    ? await loadEnglishRecognizer(model)
+    : await loadNativeRecognizer(model, INTRA_OP_THREAD_COUNT);
 
   return {
     async recognizeWords(samples) {
@@ -114,5 +113,23 @@ export async function createRecognizer(
         .filter((token) => !NON_TEXT_TOKENS.includes(token.text));
       return groupTokensIntoWords(tokens, convertSampleCountToMs(samples.length));
     },
+  };
+}
+
+/** Loads every installed recognition model, and returns a function that selects one by language. */
+export async function loadRecognizers(
+  modelDirectory: string,
+): Promise<(language: string) => Recognizer> {
+  const recognizers = new Map<string, Recognizer>();
+  for (const model of listRecognitionModels(modelDirectory)) {
+    const recognizer = await createRecognizer(model);
+    model.languages.forEach((language) => recognizers.set(language, recognizer));
+  }
+  return (language) => {
+    const recognizer = recognizers.get(language);
+    if (!recognizer) {
+      throw new RangeError(`No recognition model is installed for language "${language}"`);
+    }
+    return recognizer;
   };
 }

@@ -91,7 +91,9 @@ export function createSpeechChunker(getLevel: (range: TimeRange) => number): Spe
     frameCount += 1;
     positionMs = frame.endMs;
     if (!isSpeech) {
-      return lastRun && positionMs - lastRun.endMs >= FINAL_PAUSE_MS ? flushChunks() : [];
+      return lastRun && positionMs - lastRun.endMs >= FINAL_PAUSE_MS
+        ? [{ ranges: cutRanges(positionMs) }]
+        : [];
     }
 
     if (lastRun?.endMs === frame.startMs) {

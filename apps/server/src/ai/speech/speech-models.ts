@@ -1,12 +1,8 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
-import {
-  getSpeakerModelPath,
-  getVoiceActivityModelPath,
-  listRecognitionModels,
-} from '../models/model-paths';
-import { createRecognizer, type Recognizer } from './recognizer';
+import { getSpeakerModelPath, getVoiceActivityModelPath } from '../models/model-paths';
+import { loadRecognizers } from './recognizer';
 import { createVoiceDetector, type VoiceDetector } from './voice-detector';
 import type { Word } from './word';
 
@@ -38,13 +34,7 @@ export async function loadSpeechModels(
     minThreads: embeddingThreadCount,
     maxThreads: embeddingThreadCount,
   });
-  const recognizers = new Map<string, Recognizer>();
-  for (const model of listRecognitionModels(modelDirectory)) {
-    const recognizer = await createRecognizer(model);
-    for (const language of model.languages) {
-      recognizers.set(language, recognizer);
-    }
-  }
+  const getRecognizer = await loadRecognizers(modelDirectory);
   const limitToCores = pLimit(coreCount);
 
   return {
@@ -61,13 +51,9 @@ export async function loadSpeechModels(
       return {
         createVoiceDetector: () => createVoiceDetector(getVoiceActivityModelPath(modelDirectory)),
         async recognizeWords(language, readSamples) {
-          const recognizer = recognizers.get(language);
-          if (!recognizer) {
-            throw new RangeError(`No recognition model is installed for language "${language}"`);
-          }
           return limitRecognition(() =>
             limitToCores(async () =>
-              recognizer.recognizeWords(await readUnlessAborted(readSamples)),
+              getRecognizer(language).recognizeWords(await readUnlessAborted(readSamples)),
             ),
           );
         },

@@ -4,7 +4,7 @@ import { createTemporaryPcmFile } from '../audio/pcm-file';
 import { getWaveformPeaks } from '../audio/waveform';
 import { diarizePhrases } from '../speakers/diarize-phrases';
 import { labelSpeakers } from '../speakers/label-speakers';
-import { createSpeakerSample } from '../speakers/speaker-sample';
+import { createSpeakerSamples } from '../speakers/speaker-sample';
 import { analyzeAudio } from './analyze-audio';
 import { createSegments } from './segments';
 import type { TranscriptionOptions, TranscriptionRequest } from './speech-engine';
@@ -28,11 +28,6 @@ export async function transcribeFile(
       turns,
       createWordFormatter(request.language, request.vocabularyTerms),
     );
-    const speakerSamples = await Promise.all(
-      speakers
-        .filter((speaker) => speaker.voiceprintId === null)
-        .map((speaker) => createSpeakerSample(speaker, pcmFile)),
-    );
 
     return {
       segments: segments.map(({ speaker: { speakerLabel, voiceprintId }, ...segment }) => ({
@@ -42,7 +37,7 @@ export async function transcribeFile(
       })),
       durationMs: waveform.getDurationMs(),
       waveformPeaks: getWaveformPeaks(waveform),
-      speakerSamples: speakerSamples.filter((sample) => sample !== undefined),
+      speakerSamples: await createSpeakerSamples(speakers, pcmFile),
     };
   } finally {
     await pcmFile.close();

@@ -16,14 +16,18 @@ import {
 const MAX_EXTRA_WORD_COUNT = 3;
 /** A shorter term resembles too many words to be matched inexactly. */
 const MIN_INEXACT_TERM_LENGTH = 3;
+/** Common words spell a shorter term by chance: "to by" is not "Toby". */
+const MIN_COMPOUND_LENGTH = 6;
 const MIN_SPELLING_SIMILARITY = 0.5;
 /** Applies to the mean of spelling and sound similarity. */
-const MIN_SIMILARITY = 0.7;
+const MIN_SIMILARITY = 0.75;
 const MIN_HOMOPHONE_SPELLING_SIMILARITY = 0.8;
 /** Above 1, so that an exact match outscores a longer term that is one letter away. */
 const EDIT_PENALTY = 1.1;
 /** About 20 occurrences in a million words. */
 const MIN_COMMON_OCCURRENCE_COUNT = 1_000;
+/** No name is this frequent, so a capital on such a word marks a missed sentence boundary. */
+const MAX_NAME_OCCURRENCE_COUNT = 20_000;
 
 /** How likely a recognised word is to be a mishearing, from most to least. */
 type WordKind = 'unlisted' | 'name' | 'uncommon' | 'common';
@@ -32,6 +36,7 @@ interface Term {
   text: string;
   key: string;
   wordCount: number;
+  isNamePart: boolean;
 }
 
 interface Span {
@@ -63,7 +68,12 @@ function createTerms(termTexts: string[]): Term[] {
     (text) => text.match(/(?<=^|[ -])\p{Lu}[\p{L}'’]{2,}/gu) ?? [],
   );
   return [...new Set([...termTexts, ...nameParts])]
-    .map((text) => ({ text, key: createKey(text), wordCount: text.split(/[ -]/).length }))
+    .map((text) => ({
+      text,
+      key: createKey(text),
+      wordCount: text.split(/[ -]/).length,
+      isNamePart: !termTexts.includes(text),
+    }))
     .filter((term) => term.key.length > 1);
 }
 
@@ -77,6 +87,9 @@ function classifyWord(word: Word, previousWord: Word | undefined, language: stri
   const entry = getEnglishWords().get(stem.toLowerCase());
   if (!entry) {
     return 'unlisted';
+  }
+  if (entry.occurrenceCount > MAX_NAME_OCCURRENCE_COUNT && stem.length > 1) {
+    return 'common';
   }
   const isCommon = entry.occurrenceCount >= MIN_COMMON_OCCURRENCE_COUNT;
   if (isCapitalized && (isMidSentence || (entry.isUsuallyCapitalized && !isCommon))) {
@@ -104,9 +117,13 @@ function haveSameCharacters(left: string, right: string, pattern: RegExp): boole
 
 /** The more a span looks like ordinary language, the closer it must be to the term. */
 function isMishearing({ key, wordKinds }: Span, term: Term): boolean {
-  const isOrdinaryLanguage = wordKinds.every((kind) => kind === 'common');
+  // Listing "Noble Capital" must not capitalize every "capital".
+  const isOrdinaryLanguage = wordKinds.every(
+    (kind) => kind === 'common' || (kind === 'uncommon' && term.isNamePart),
+  );
   if (key === term.key) {
-    return term.wordCount > 1 || !isOrdinaryLanguage;
+    const isSplitCompound = wordKinds.length > 1 && key.length >= MIN_COMPOUND_LENGTH;
+    return term.wordCount > 1 || isSplitCompound || !isOrdinaryLanguage;
   }
   if (
     isOrdinaryLanguage ||
