@@ -20,6 +20,7 @@ test.each([
   ["Ana: I'll, um, send the contract.", 'Send the contract', 'Ana'],
   ['Ana: Ben, can you book the room?', 'Book the room', 'Ben'],
   ['Ana: Could you book the room, Ben?', 'Book the room', 'Ben'],
+  ['Ana: Ben, would you mind booking the room?', 'Book the room', 'Ben'],
   ['Ana: Ben, book the room.', 'Book the room', 'Ben'],
   ['Ana: Sarah is going to call the suppliers.', 'Call the suppliers', 'Sarah'],
   ['Ana: Mark from sales will set up the trial.', 'Set up the trial', 'Mark'],
@@ -61,6 +62,12 @@ test.each([
   ['The essay is due on Monday.', 'The essay is due on Monday', '2027-01-11'],
 ])('finds the due date in "%s"', (line, text, dueDate) => {
   expect(findActionItems([line])).toMatchObject([{ text, dueDate }]);
+});
+
+test('takes the due date from the next sentence', () => {
+  expect(
+    findActionItems(["Your assignment is to implement merge sort. It's due on Friday."]),
+  ).toMatchObject([{ text: 'Implement merge sort', dueDate: '2027-01-08' }]);
 });
 
 test('finds two tasks in one sentence', () => {

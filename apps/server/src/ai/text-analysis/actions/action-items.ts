@@ -8,7 +8,7 @@ import { listReplies } from '../statements/replies';
 import { listSegments, listTerms, type Statement, type Word } from '../statements/statement';
 import { formatAssigneeName, formatVolunteerName } from './assignees';
 import { findTaskMention } from './task-mentions';
-import { findAcceptance, isRefused } from './task-replies';
+import { findAcceptance, findDeadlineRemark, isRefused } from './task-replies';
 import { type Conversation, isClearTask, isLikelyTask } from './task-score';
 import { resolveObject } from './task-wording';
 
@@ -16,12 +16,15 @@ const REPLY_STATEMENT_COUNT = 2;
 /** These bound the work of merging when a transcript is little but tasks. */
 const MAX_COMPARED_TASK_COUNT = 200;
 const MAX_CITED_SEGMENT_COUNT = 4;
+const MAX_DEADLINE_TEXT_LENGTH = 1000;
 
 export interface Task {
   text: string;
   assigneeName: string | undefined;
   statement: Statement;
-  /** The reply that took the task on; it may hold the deadline. */
+  /** The task followed by the remarks on it, any of which may hold the deadline. */
+  deadlineText: string;
+  /** The reply that took the task on. */
   acceptance: Statement | undefined;
   segments: SourceSegment[];
   terms: string[];
@@ -65,14 +68,21 @@ function findClauseTask(
     return undefined;
   }
   const volunteer = mention.owner === 'speaker' ? statement : acceptance;
+  const text = formatPhrase(words);
+  const remarks = [acceptance, findDeadlineRemark(statements[statementIndex + 1])].filter(
+    (remark) => remark !== undefined,
+  );
   return {
-    text: formatPhrase(words),
+    text,
+    deadlineText: [`${text}.`, ...remarks.map((remark) => remark.text)].join(' '),
     assigneeName:
       formatAssigneeName(mention.name, speakerLabels) ??
       formatVolunteerName(volunteer?.speakerLabel, speakerLabels),
     statement,
     acceptance,
-    segments: [...new Set([...listSegments(words), ...(acceptance?.segments ?? [])])],
+    segments: [
+      ...new Set([...listSegments(words), ...remarks.flatMap(({ segments }) => segments)]),
+    ],
     terms: listTerms(words),
   };
 }
@@ -99,7 +109,10 @@ function mergeRepeatedTasks(tasks: Task[]): Task[] {
       mergedTasks[mergedTasks.lastIndexOf(earlierTask)] = {
         ...fullerTask,
         assigneeName: earlierTask.assigneeName ?? task.assigneeName,
-        acceptance: earlierTask.acceptance ?? task.acceptance,
+        deadlineText: `${task.deadlineText} ${earlierTask.deadlineText}`.slice(
+          0,
+          MAX_DEADLINE_TEXT_LENGTH,
+        ),
         segments: [...segments].slice(0, MAX_CITED_SEGMENT_COUNT),
       };
     } else {

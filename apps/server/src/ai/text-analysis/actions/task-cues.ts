@@ -33,7 +33,7 @@ const TASK_VERBS = createWordSet(`
 /** Phrasal verbs that describe such work, though their first word alone does not. */
 const TASK_PHRASE_PATTERN = new RegExp(
   `^${createAlternation(`
-    look (?:into|up|over|for), (?:talk|speak) (?:to|with), get (?:back|in touch|a quote), pick (?:\\S+ )?up,
+    look (?:at|into|up|over|for), (?:talk|speak) (?:to|with), get (?:back|in touch|a quote), pick (?:\\S+ )?up,
     put together, drop (?:\\S+ )?off, mock up, come up with, take (?:care of|a look), let \\S+ know, sort out, think about, make sure,
     get together, see (?:if|whether)
   `)}\\b`,
@@ -48,7 +48,7 @@ export const NON_TASK_PATTERN = new RegExp(
     bet, seem, become, happen, cost, depend, end up, lose, wait, stop, continue, note, realize,
     mention, skip, thank, welcome, repeat, introduce(?! \\S+ to), explain, describe, elaborate, interrupt, excuse,
     (?:show|tell|ask|give|take|walk) you, tell (?:me|us), talk(?! to| with), speak(?! to| with),
-    (?:start|begin)(?: off| out)?(?: with| by|$), kick off, move on, turn (?:\\S+ )?over to, finish up, figure that, try (?:do|not), learn, stand by, work (?:with|on) that, get (?:started|going|to|into|there),
+    (?:start|begin)(?: off| out)?(?: with| by|$), kick off, move on, turn (?:\\S+ )?over to, finish up, figure that, try (?:do|not), learn, cover(?! for), stand by, work (?:with|on) that, get (?:started|going|to|into|there),
     go (?:on|ahead|back|with|for|into|first), come(?! up with), look like, wrap up, find that, call it,
     (?:close|end|open|start|finish) (?:the|this) meeting, hand over to, take (?:\\S+ ){1,2}(?:minutes|hours|days|weeks|months)
   `)}\\b`,

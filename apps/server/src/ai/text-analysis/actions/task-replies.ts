@@ -10,6 +10,9 @@ const CONSENT_PATTERN = /^(?:sure|yes|yeah|yep|okay|ok|of course|no problem|abso
 const REFUSAL_PATTERN =
   /^(?:no(?! problem| worries)|nope|sorry|i (?:can't|cannot|won't)|i(?:'ve)? already)\b/;
 
+const DEADLINE_REMARK_PATTERN =
+  /^(?:(?:It|That|This)(?:'s| is) due|(?:The d|D)eadline is|By(?: \S+){1,5}\.$)/;
+
 export function isRefused(statement: Statement, replies: Statement[]): boolean {
   return statement.isQuestion && REFUSAL_PATTERN.test(replies[0]?.cueText ?? '');
 }
@@ -28,4 +31,9 @@ export function findAcceptance(
     replies.find(({ cueText }) => ACCEPTANCE_PATTERN.test(cueText)) ??
     (hasConsent ? replies[0] : undefined)
   );
+}
+
+/** Returns `nextStatement` if it only adds a deadline, as "It's due on Friday" does. */
+export function findDeadlineRemark(nextStatement: Statement | undefined): Statement | undefined {
+  return DEADLINE_REMARK_PATTERN.test(nextStatement?.text ?? '') ? nextStatement : undefined;
 }

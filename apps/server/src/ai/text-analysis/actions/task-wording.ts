@@ -14,6 +14,7 @@ import {
   joinNormalForms,
   type Word,
 } from '../statements/statement';
+import { isNegation } from '../statements/vocabulary';
 import { isKnownWord } from '../statements/word-frequency';
 import {
   hasDeadline,
@@ -59,7 +60,7 @@ function convertToImperative(task: Word[]): Word[] {
     ];
   }
   if (
-    firstWord?.normal === 'be' &&
+    /^(?:be|mind)$/.test(firstWord?.normal ?? '') &&
     verb?.normal.endsWith('ing') &&
     verb.term &&
     isKnownWord(verb.term)
@@ -79,7 +80,13 @@ export function normalizeTask(words: Word[]): Word[] {
 /** Whether `words` are a whole imperative phrase about something that a person can do. */
 export function isTaskPhrase(words: Word[]): boolean {
   const [verb, nextWord] = words;
-  if (!verb || !nextWord || !isUninflected(verb) || hasTag(nextWord, 'AUX')) {
+  if (
+    !verb ||
+    !nextWord ||
+    !isUninflected(verb) ||
+    isNegation(verb.normal) ||
+    hasTag(nextWord, 'AUX')
+  ) {
     return false;
   }
   return (
@@ -105,7 +112,7 @@ export function appendOpeningPhrase(task: Word[], phrase: Word[]): Word[] {
 /** Replaces the pronoun of "send it" when `precedingWords` have just one noun phrase. */
 export function resolveObject(task: Word[], precedingWords: Word[]): Word[] {
   const [verb, pronoun, ...remainingWords] = task;
-  if (!verb || !/^(?:it|them)$/.test(pronoun?.normal ?? '')) {
+  if (!verb || !/^(?:(?:it|them)\W?|that\W)$/.test(pronoun?.text ?? '')) {
     return task;
   }
   const [antecedent = [], ...otherPhrases] = findNounPhrases(precedingWords);

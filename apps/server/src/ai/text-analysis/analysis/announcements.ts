@@ -9,7 +9,7 @@ import {
 import { createCuePattern } from '../statements/vocabulary';
 import { findNounPhrases, type KeyPhrase } from './key-phrases';
 
-export const TOPIC_CUE_PATTERN = createCuePattern(`
+const TOPIC_CUE_PATTERN = createCuePattern(`
   mov(?:e|ing) on, (?:next|first|second|third|last|final|other) (?:item|topic|subject|up)(?: on the agenda)?,
   (?:let's|let us|let me|going to|want to|like to|here to|'ll|will) (?:now )?(?:talk (?:today )?about|discuss|turn to|start with|cover),
   turning (?:now )?to, ^(?:(?:okay|so|now|and) )*on to, brings (?:us|me) to,
@@ -19,14 +19,36 @@ export const TOPIC_CUE_PATTERN = createCuePattern(`
 const OPENING_STATEMENT_COUNT = 5;
 const MAX_SUBJECT_WORD_COUNT = 4;
 
-/** Returns "marketing budget" from "Moving on to the marketing budget", or no words. */
-function findSubject({ words }: Statement): Word[] {
-  const text = joinNormalForms(words);
+/** "Second, customer feedback." The ordinal is a lead-in, so only the cue text has it. */
+function isSpokenHeading({ cueText, words, isWellFormed }: Statement): boolean {
+  const ordinal = /^(?:(?:and|so|okay) )*(first|second|third|next|last|finally)(?:ly)? /.exec(
+    cueText,
+  )?.[1];
+  return (
+    ordinal !== undefined &&
+    ordinal !== words[0]?.normal &&
+    !isWellFormed &&
+    words.length <= MAX_SUBJECT_WORD_COUNT
+  );
+}
+
+/** Whether `statement` opens a topic. */
+export function isAnnouncement(statement: Statement): boolean {
+  return TOPIC_CUE_PATTERN.test(statement.cueText) || isSpokenHeading(statement);
+}
+
+function listWordsAfterCue(statement: Statement): Word[] {
+  const text = joinNormalForms(statement.words);
   const cue = TOPIC_CUE_PATTERN.exec(text);
-  if (!cue) {
-    return [];
+  if (cue) {
+    return statement.words.slice(text.slice(0, cue.index + cue[0].length).split(' ').length);
   }
-  const followingWords = words.slice(text.slice(0, cue.index + cue[0].length).split(' ').length);
+  return isSpokenHeading(statement) ? statement.words : [];
+}
+
+/** Returns "marketing budget" from "Moving on to the marketing budget", or no words. */
+function findSubject(statement: Statement): Word[] {
+  const followingWords = listWordsAfterCue(statement);
   const subject = followingWords.slice(
     countLeadingWords(followingWords, /^(?:(?:to|is|about|on|now|today|the|our|an?|my) )+/),
   );

@@ -8,7 +8,7 @@ import {
 } from '../statements/statement';
 import { createCuePattern, isNumber } from '../statements/vocabulary';
 
-import { TOPIC_CUE_PATTERN } from './announcements';
+import { isAnnouncement } from './announcements';
 
 /** Greetings and talk about the conversation itself. */
 const SMALL_TALK_PATTERN = createCuePattern(`
@@ -65,7 +65,8 @@ export function rateWording(words: Word[]): number {
 }
 
 /** Returns a multiplier around 1: higher for a definite claim, lower for small talk or poor wording. */
-export function rateStatement({ words, cueText }: Statement): number {
+export function rateStatement(statement: Statement): number {
+  const { words, cueText } = statement;
   // Only English statements have cue text.
   if (cueText === '') {
     return 1;
@@ -76,7 +77,7 @@ export function rateStatement({ words, cueText }: Statement): number {
       [1.25, IMPORTANCE_PATTERN.test(cueText)],
       [1.25, words.some(({ normal }) => normal !== 'one' && isNumber(normal))],
       [0.1, SMALL_TALK_PATTERN.test(joinNormalForms(words))],
-      [0.2, TOPIC_CUE_PATTERN.test(cueText)],
+      [0.2, isAnnouncement(statement)],
       [0.3, !words.some((word) => isNoun(word) && word.term !== undefined)],
     ])
   );

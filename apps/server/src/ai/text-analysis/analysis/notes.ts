@@ -3,6 +3,7 @@ import type { LineReference } from '@earmark/contract/summaries';
 
 import { isShortAnswer } from '../statements/replies';
 import { hasTag, listTerms, type Statement } from '../statements/statement';
+import { isAnnouncement } from './announcements';
 import { rateStatement } from './note-quality';
 
 const MAX_NOTE_WORD_COUNT = 48;
@@ -69,7 +70,7 @@ function findSources(statement: Statement, previousStatement: Statement | undefi
     statement.isWellFormed &&
     !statement.isQuestion &&
     previousStatement?.speakerLabel === statement.speakerLabel &&
-    canStandAlone(previousStatement) &&
+    (canStandAlone(previousStatement) || isAnnouncement(previousStatement)) &&
     listTerms(previousStatement.words).length > 1 &&
     previousStatement.words.length + statement.words.length <= MAX_PAIRED_WORD_COUNT;
   return isExplainedByPrevious ? [previousStatement, statement] : [];
@@ -94,7 +95,10 @@ export function createNote(
     segments: [...new Set(sources.flatMap(({ segments }) => segments))],
     terms: listTerms(words),
     wordCount: words.length,
-    quality: Math.min(...sources.map(rateStatement)),
+    quality: Math.min(
+      rateStatement(statement),
+      ...sources.filter((source) => !isAnnouncement(source)).map(rateStatement),
+    ),
     emphasis: sources.length > 1 ? PAIRED_EMPHASIS : 1,
   };
 }

@@ -1,5 +1,5 @@
 import { listTerms, type Statement } from '../statements/statement';
-import { TOPIC_CUE_PATTERN } from './announcements';
+import { isAnnouncement } from './announcements';
 
 /** The Dirichlet prior of a topic's term distribution. */
 const TERM_PRIOR = 0.3;
@@ -37,7 +37,7 @@ function computePrefixLikelihoods(termLists: string[][], vocabularySize: number)
 }
 
 function getBoundaryBonus(statement: Statement, previousStatement: Statement | undefined): number {
-  if (TOPIC_CUE_PATTERN.test(statement.cueText)) {
+  if (isAnnouncement(statement)) {
     return TOPIC_CUE_BONUS;
   }
   const isMidSegment = previousStatement?.segments.at(-1) === statement.segments[0];

@@ -1,6 +1,6 @@
 import type { Query } from '@earmark/contract/retrieval-query';
 
-import { TOPIC_CUE_PATTERN } from '../analysis/announcements';
+import { isAnnouncement } from '../analysis/announcements';
 import { attributeText } from '../analysis/notes';
 import { capitalizeText, truncateText } from '../statements/note-text';
 import { isAdjacent, listFollowing, listReplies } from '../statements/replies';
@@ -15,7 +15,7 @@ const YES_OR_NO_PATTERN = /^(?:yes|yeah|yep|no|nope|not yet|sure|absolutely)\b/;
 
 /** Counts the terms that `statements` add to the question's own. An announcement adds none. */
 export function countNewTerms(statements: Statement[], { keywords }: Query): number {
-  const claims = statements.filter(({ cueText }) => !TOPIC_CUE_PATTERN.test(cueText));
+  const claims = statements.filter((statement) => !isAnnouncement(statement));
   const terms = listTerms(claims.flatMap(({ words }) => words));
   return terms.filter((term) => !keywords.some((keyword) => keyword.term === term)).length;
 }

@@ -17,6 +17,7 @@ const MAX_DETAIL_COUNT = 4;
 const MIN_DETAIL_QUALITY = 0.75;
 const MIN_DETAIL_TERM_COUNT = 3;
 
+const MIN_PHRASE_MENTION_COUNT = 2;
 /** A lone noun says little unless the topic keeps returning to it. */
 const MIN_SINGLE_WORD_MENTION_COUNT = 5;
 
@@ -56,7 +57,7 @@ function selectDetails(topic: Topic, notes: Note[]): Detail[] {
   const phrases = selectDistinctPhrases(
     topic.keyPhrases.filter(
       ({ terms, count, firstStatement }) =>
-        (terms.length > 1 || count >= MIN_SINGLE_WORD_MENTION_COUNT) &&
+        count >= (terms.length > 1 ? MIN_PHRASE_MENTION_COUNT : MIN_SINGLE_WORD_MENTION_COUNT) &&
         firstStatement.isWellFormed &&
         !terms.some((term) => usedTerms.has(term)),
     ),

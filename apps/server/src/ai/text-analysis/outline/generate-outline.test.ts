@@ -17,6 +17,15 @@ test('starts a chapter at each topic', () => {
   ]);
 });
 
+test('starts a chapter at a spoken heading', () => {
+  const segments = createSegments(MEETING_LINES.with(16, 'Ana: Finally, the open position.'));
+
+  expect(generateOutline({ language: 'en', segments }).chapters.at(-1)).toMatchObject({
+    title: 'Open position',
+    segmentId: segments[16].id,
+  });
+});
+
 test('suggests the announced subject as the title', () => {
   expect(
     suggestTitle('This meeting is about the office move.', 'The movers charge 900 euros.'),

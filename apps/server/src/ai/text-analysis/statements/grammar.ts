@@ -1,6 +1,6 @@
 import { createWordSet } from '@earmark/contract/retrieval-terms';
 
-import { endsWithPause, hasTag, isNoun, joinNormalForms, type Word } from './statement';
+import { endsWithPause, hasTag, isNoun, type Word } from './statement';
 import { isNumber } from './vocabulary';
 
 const CONTRACTED_VERB_PATTERN = /'(?:re|ve|ll|d|m)$|^(?:it|that|there|here|he|she|what|who|let)'s$/;

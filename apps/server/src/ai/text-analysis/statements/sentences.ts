@@ -5,9 +5,9 @@ import { normalizeSingleLine } from '@earmark/contract/text-fields';
 
 import { endsWithPause, type SpokenWord } from './statement';
 
-/** Transcribers' marks for sounds other than words, such as "[laughter]" or "{noise}". */
+/** Transcribers' marks for times and sounds, such as "[12:05]", "[laughter]" or "{noise}". */
 const ANNOTATION_PATTERN =
-  /\{[a-z]+\}|[[<(](?:applause|crosstalk|inaudible|laugh|music|noise|silence|unintelligible)[\w :.]{0,20}[\]>)]/gi;
+  /\{[a-z]+\}|\\?\[\d+:[\d:.]+\\?\]|[[<(](?:applause|crosstalk|inaudible|laugh|music|noise|silence|unintelligible)[\w :.]{0,20}[\]>)]/gi;
 const TITLE_PATTERN = /^(?:mrs?|ms|dr|prof|hon|st|vs|e\.g|i\.e)\.$/i;
 const ABBREVIATION_PATTERN = /^(?:(?:\p{L}\.)+|etc\.|inc\.|no\.|.*…)$/iu;
 /** Function words that also have a capital in mid-sentence, as names or parts of names. */

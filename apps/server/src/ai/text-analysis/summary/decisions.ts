@@ -8,6 +8,7 @@ const DECISION_PATTERN = createCuePattern(`
   (?<!be )(?:decided|agreed|settled on|opted|voted)(?= \\w), (?:we|all) agree (?:on|that|to),
   (?:we|board|committee|council|team|is|was|been)(?:'ve| have| has)? (?:approved|rejected|chose|chosen),
   (?:the|our|final) decision (?:is|was), ^(?:final )?decision,
+  ^(?:okay |ok )?so we(?:'re| are)(?: not)? (?:moving|switching|dropping|keeping|cancell?ing) (?!on\\b)\\w+,
   ^(?:okay |ok )?so (?:then )?we(?:'ll| will|'re going to| are going to) (?:have|make) (?:an?|the|no) (?!look|break|discussion|presentation),
   (?:we'll|we will|we're|we are|let's)(?: just| going to)? (?:go(?:ing)?|stick(?:ing)?) (?:with|for|ahead with),
   (?:we'll|we will|we're going to|we are going to|let's)(?: just| not)? (?:use|keep(?! you| going| on| in)|drop|cancel|postpone|switch|choose|stick to|scrap|skip the),

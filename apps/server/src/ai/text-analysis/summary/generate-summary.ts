@@ -103,7 +103,7 @@ export function generateSummary(request: SummaryRequest): SummaryResponse {
     actionItems: tasks.map((task) => ({
       ...createLineReference(task),
       assigneeName: task.assigneeName,
-      dueDate: resolveDueDate(`${task.text}. ${task.acceptance?.text ?? ''}`, request.recordedAt),
+      dueDate: resolveDueDate(task.deadlineText, request.recordedAt),
     })),
   });
 }

@@ -1,4 +1,5 @@
 import type { TranscriptAnalysis } from '../analysis/analyze-transcript';
+import { isAnnouncement } from '../analysis/announcements';
 import { createNote, type Note } from '../analysis/notes';
 import { selectNotes } from '../analysis/select-notes';
 import { opensQuestion } from '../statements/grammar';
@@ -42,10 +43,12 @@ export function findIdeaQuestions(statements: Statement[]): Note[] {
   );
 }
 
+/** Whether the recording ends, the topic changes, or the reply says that nobody knows. */
 function isUnanswered({ statementIndex }: Note, statements: Statement[]): boolean {
   const following = listFollowing(statements, statementIndex, 2);
   return (
-    following.length === 0 || following.some(({ cueText }) => NON_ANSWER_PATTERN.test(cueText))
+    following.slice(0, 1).every(isAnnouncement) ||
+    following.some(({ cueText }) => NON_ANSWER_PATTERN.test(cueText))
   );
 }
 

@@ -87,7 +87,7 @@ function isQuotable({ statement: { text, segments, words }, sources }: Note): bo
     sources.length === 1 &&
     words.length >= MIN_QUOTE_WORD_COUNT &&
     words.length <= MAX_QUOTE_WORD_COUNT &&
-    !/["“”\d]|\b(?:I will|I'll|also|another|these|this)\b/.test(text) &&
+    !/["“”\d]|\b(?:I will|I'll|Let's|also|another|these|this)\b/.test(text) &&
     segments.some((segment) => segment.text.includes(text))
   );
 }
