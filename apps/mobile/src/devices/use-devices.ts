@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
+import { useForegroundStore } from '@/platform/use-foreground-store';
 import { useRequiredContext } from '@/platform/use-required-context';
 
 import type { DeviceDependencies } from './device-pairing';
@@ -22,5 +23,5 @@ export function useReachableDeviceIds(): string[] {
 }
 
 export function useSyncState<Value>(select: (state: SyncState) => Value): Value {
-  return useStore(useDevices().syncController.store, select);
+  return useForegroundStore(useDevices().syncController.store, select);
 }

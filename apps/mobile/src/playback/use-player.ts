@@ -1,6 +1,6 @@
 import { createContext } from 'react';
-import { useStore } from 'zustand';
 
+import { useForegroundStore } from '@/platform/use-foreground-store';
 import { useRequiredContext } from '@/platform/use-required-context';
 
 import type { PlaybackState } from './playback-state';
@@ -14,7 +14,7 @@ export function usePlayer(): Player {
 
 /** Re-renders the caller only when the result of `select` changes. */
 export function usePlaybackState<Value>(select: (state: PlaybackState) => Value): Value {
-  return useStore(usePlayer().store, select);
+  return useForegroundStore(usePlayer().store, select);
 }
 
 /** Selects from the position, which is null unless `recordingId` is the loaded recording. */

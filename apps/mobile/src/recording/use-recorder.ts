@@ -1,6 +1,6 @@
 import { createContext } from 'react';
-import { useStore } from 'zustand';
 
+import { useForegroundStore } from '@/platform/use-foreground-store';
 import { useRequiredContext } from '@/platform/use-required-context';
 
 import type { Microphone } from './microphone';
@@ -21,5 +21,5 @@ export function useMicrophone(): Microphone {
 
 /** Re-renders the calling component only when the selected value changes. */
 export function useRecorderState<Value>(selector: (state: RecorderState) => Value): Value {
-  return useStore(useRecorder().store, selector);
+  return useForegroundStore(useRecorder().store, selector);
 }
