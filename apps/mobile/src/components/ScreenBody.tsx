@@ -1,10 +1,11 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useReanimatedKeyboardAnimation,
 } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Keeps a focused field's error message visible above the keyboard. */
@@ -47,21 +48,26 @@ export function ScrollingBody({ backgroundColor, footer, children }: ScreenBodyP
   );
 }
 
-/** Shrinks to the area above the keyboard, for content that has its own scroll view. */
+/**
+ * Shrinks to the area above the keyboard, for content that has its own scroll view. It is not a
+ * `KeyboardAvoidingView`, which measures its position before a new screen is attached to the window.
+ */
 export function FixedBody({ backgroundColor, footer, children }: ScreenBodyProps) {
   const insets = useSafeAreaInsets();
+  const footerInset = footer ? insets.bottom : 0;
+  // The value is negative while the keyboard is open.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const keyboardStyle = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(0, -keyboardOffset.get() - footerInset),
+  }));
+
   return (
-    <KeyboardAvoidingView
-      automaticOffset
-      behavior="padding"
-      keyboardVerticalOffset={footer ? -insets.bottom : 0}
-      style={styles.fill}
-    >
+    <Animated.View style={[styles.fill, keyboardStyle]}>
       <View style={styles.fill}>{children}</View>
       {footer ? (
         <View style={{ backgroundColor, paddingBottom: insets.bottom }}>{footer}</View>
       ) : null}
-    </KeyboardAvoidingView>
+    </Animated.View>
   );
 }
 
