@@ -1,9 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 import { useState } from 'react';
 
+import { HeaderButton } from '@/components/HeaderButton';
+import { navigateBack } from '@/components/navigate-back';
 import { Pill } from '@/components/Pill';
 import { PillRow } from '@/components/PillRow';
 import { Screen } from '@/components/Screen';
+import { SheetScreen } from '@/components/SheetScreen';
 import { recordings } from '@/storage/schema/recordings';
 import { useLibrary } from '@/storage/use-library';
 import { useLibraryQuery } from '@/storage/use-library-query';
@@ -13,7 +16,7 @@ import { AnswerList } from './AnswerList';
 import { QuestionBox } from './QuestionBox';
 import { isRecordingInScope } from './segment-store';
 
-/** With a `recordingId`, the user chooses between that recording and all recordings. */
+/** With a `recordingId`, a sheet in which the user chooses between that recording and all recordings. */
 export function AskScreen({ recordingId }: { recordingId?: string }) {
   const { database } = useLibrary();
   const [scopeRecordingId, setScopeRecordingId] = useState(recordingId ?? null);
@@ -28,34 +31,44 @@ export function AskScreen({ recordingId }: { recordingId?: string }) {
   });
   const hasTranscript = transcriptCount !== 0;
 
+  const answerList = (
+    <AnswerList scopeRecordingId={scopeRecordingId} hasTranscript={hasTranscript} />
+  );
+  const questionBox = (
+    <QuestionBox
+      disabled={!hasTranscript}
+      onAsk={(question) => askQuestion(database, question, scopeRecordingId)}
+    />
+  );
+
+  if (recordingId === undefined) {
+    return (
+      <Screen title="Ask" scrollable={false} footer={questionBox}>
+        {answerList}
+      </Screen>
+    );
+  }
   return (
-    <Screen
+    <SheetScreen
       title="Ask"
-      scrollable={false}
-      footer={
-        <QuestionBox
-          disabled={!hasTranscript}
-          onAsk={(question) => askQuestion(database, question, scopeRecordingId)}
-        />
-      }
+      left={<HeaderButton icon="close" accessibilityLabel="Close" onPress={navigateBack} />}
+      footer={questionBox}
     >
-      {recordingId !== undefined && (
-        <PillRow role="tablist">
-          <Pill
-            role="tab"
-            title="This recording"
-            selected={scopeRecordingId !== null}
-            onPress={() => setScopeRecordingId(recordingId)}
-          />
-          <Pill
-            role="tab"
-            title="All recordings"
-            selected={scopeRecordingId === null}
-            onPress={() => setScopeRecordingId(null)}
-          />
-        </PillRow>
-      )}
-      <AnswerList scopeRecordingId={scopeRecordingId} hasTranscript={hasTranscript} />
-    </Screen>
+      <PillRow role="tablist">
+        <Pill
+          role="tab"
+          title="This recording"
+          selected={scopeRecordingId !== null}
+          onPress={() => setScopeRecordingId(recordingId)}
+        />
+        <Pill
+          role="tab"
+          title="All recordings"
+          selected={scopeRecordingId === null}
+          onPress={() => setScopeRecordingId(null)}
+        />
+      </PillRow>
+      {answerList}
+    </SheetScreen>
   );
 }

@@ -250,6 +250,18 @@ describe('Ask', () => {
     await expectPlayerPosition(services, 10_000);
   });
 
+  test('opens over Recording detail as a sheet that closes back to it', async () => {
+    const { services, recording } = await createPhoneWithTranscript();
+    renderApp(services, `/recording/${recording.id}`);
+    await pressControl('Recording options');
+    await pressControl('Ask about this recording');
+    await screen.findByRole('tab', { name: 'This recording', selected: true });
+
+    await pressControl('Close');
+
+    expect(await screen.findByRole('tab', { name: 'Transcript' })).toBeOnTheScreen();
+  });
+
   test('says when the recordings hold no answer', async () => {
     const { services } = await createPhoneWithTranscript();
     renderApp(services, '/ask');
