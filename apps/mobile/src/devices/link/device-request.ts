@@ -29,6 +29,24 @@ function throwUnreachable(cause: unknown): never {
 }
 
 /**
+ * Also rejects when `signal` aborts. If the connection fails before the first read, expo/fetch
+ * never settles that read and no longer observes the signal.
+ */
+function readUntilAborted(
+  bodyReader: ReadableStreamDefaultReader<Uint8Array>,
+  signal: AbortSignal,
+): Promise<Uint8Array | undefined> {
+  return new Promise((resolve, reject) => {
+    const rejectRead = () => reject(new Error('The request was aborted'));
+    signal.onabort = rejectRead;
+    if (signal.aborted) {
+      rejectRead();
+    }
+    bodyReader.read().then(({ value }) => resolve(value), reject);
+  });
+}
+
+/**
  * Sends one request and closes it when `readResponse` settles. It uses `fetch`, because axios
  * cannot stream a response or refuse a redirect in React Native.
  */
@@ -64,7 +82,9 @@ export async function sendDeviceRequest<Result>(
       headers: response.headers,
       async readChunk() {
         lastActivityMs = Date.now();
-        return (await bodyReader?.read().catch(throwUnreachable))?.value;
+        return (
+          bodyReader && readUntilAborted(bodyReader, controller.signal).catch(throwUnreachable)
+        );
       },
     });
   } finally {
