@@ -1,8 +1,20 @@
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
+
+import { parseApiUrl } from './src/api/api-url';
 
 const APPLICATION_ID = 'app.earmark.recorder';
 const MICROPHONE_PURPOSE =
   'Earmark uses the microphone to record your meetings, classes and notes.';
+/** Expo's template, expo-file-system and react-native-wifi-reborn's dependencies declare these. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.CHANGE_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
 
 /** Returns the configuration; `appDirectory` is the path from Expo's project root to this file's directory. */
 export function createAppConfig(appDirectory: string): ExpoConfig {
@@ -33,6 +45,7 @@ export function createAppConfig(appDirectory: string): ExpoConfig {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         backgroundColor: '#007AFF',
       },
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
       ['expo-router', { sitemap: false }],
@@ -82,8 +95,14 @@ export function createAppConfig(appDirectory: string): ExpoConfig {
       'expo-web-browser',
     ],
     experiments: { typedRoutes: true },
-    extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
   };
 }
 
-export default createAppConfig('.');
+/** Throws while a release bundle is built if `EXPO_PUBLIC_API_URL` is not an HTTPS URL. */
+export default function createReleaseConfig(): ExpoConfig {
+  const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+  if (process.env.NODE_ENV === 'production') {
+    parseApiUrl(apiUrl, { requiresHttps: true });
+  }
+  return { ...createAppConfig('.'), extra: { apiUrl } };
+}

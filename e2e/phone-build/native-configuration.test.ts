@@ -14,6 +14,12 @@ function listAttributes(
   return elements.map((element) => element.$[attributeName]);
 }
 
+test('a release build fails without an HTTPS API URL', async () => {
+  await expect(runExpo(['config'], 'http://api.earmark.test')).rejects.toThrow(
+    'EXPO_PUBLIC_API_URL must be an https:// URL',
+  );
+});
+
 describe('Info.plist', () => {
   test('explains the use of the microphone', () => {
     expect(ios.infoPlist.NSMicrophoneUsageDescription).toContain('Earmark');
@@ -51,6 +57,24 @@ describe('AndroidManifest.xml', () => {
     expect(listAttributes(manifest['uses-permission'], 'android:name')).toContain(
       `android.permission.${permission}`,
     );
+  });
+
+  test.each([
+    'ACCESS_FINE_LOCATION',
+    'READ_EXTERNAL_STORAGE',
+    'SYSTEM_ALERT_WINDOW',
+    'WRITE_EXTERNAL_STORAGE',
+  ])('removes the %s permission that a library declares', (permission) => {
+    expect(manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': `android.permission.${permission}`, 'tools:node': 'remove' },
+    });
+  });
+
+  test("uses expo-secure-store's backup rules, which omit tokens, databases and files", () => {
+    expect(application.$).toMatchObject({
+      'android:fullBackupContent': '@xml/secure_store_backup_rules',
+      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+    });
   });
 
   test('declares foreground services for the recorder, live capture and playback', () => {
