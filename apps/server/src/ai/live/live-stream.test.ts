@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { convertSampleCountToMs } from '../audio/pcm';
+import { joinWords } from '../speech/word';
 import { MAX_UTTERANCE_MS, UTTERANCE_END_PAUSE_MS } from './speech-buffer';
 import { createScriptedStream, WORD_MS } from './test/scripted-speech';
 
@@ -104,6 +105,19 @@ describe('finals', () => {
     await sendSpeech(`${clause} ${repeatWord('more', 20)}`);
 
     expect(listTexts('final')).toEqual([clause]);
+  });
+
+  test('are recognised with the previous sentence as context, however long ago it was', async () => {
+    const { sendSpeech, sendSilence, sendStop, models } = createScriptedStream();
+    await sendSpeech('Is that correct?');
+    await sendSilence(10_000);
+
+    await sendSpeech('Yes.');
+    await sendStop();
+
+    expect(joinWords(models.recognizeWords.mock.settledResults.at(-1).value)).toBe(
+      'Is that correct? Yes.',
+    );
   });
 
   test('include the last words when the stream stops in mid-speech', async () => {

@@ -2,7 +2,7 @@ import type { LiveLine, LiveRequest } from '@earmark/contract/live';
 import pLimit from 'p-limit';
 
 import { decodePcm } from '../audio/pcm';
-import { getEnclosingRange } from '../audio/time-range';
+import { getEnclosingRange, type TimeRange } from '../audio/time-range';
 import { joinWords, removeTrailingPunctuation, type Word } from '../speech/word';
 import { createWordFormatter } from '../speech/word-formatter';
 import type { LiveInput, LiveStream } from './live-engine';
@@ -22,6 +22,7 @@ export function createLiveStream(
   let request = initialRequest;
   let vocabularyTerms: string[] = [];
   let formatWords = createWordFormatter(request.src, vocabularyTerms);
+  let lastFinalEndMs = 0;
 
   async function translateText(text: string): Promise<string | undefined> {
     return request.mode === 'translate' ? models.translateText(request, text) : undefined;
@@ -32,8 +33,11 @@ export function createLiveStream(
     void Promise.allSettled([translateText(WARM_UP_TEXT)]);
   }
 
-  function formatText(words: Word[]): string {
-    return joinWords(formatWords(punctuateLine(words)));
+  function createLine(words: Word[], range: TimeRange): Omit<LiveLine, 'type'> {
+    // Lines come from separate recognitions, whose word times can overlap slightly.
+    const startMs = Math.max(range.startMs, lastFinalEndMs);
+    const text = joinWords(formatWords(punctuateLine(words)));
+    return { startMs, endMs: Math.max(range.endMs, startMs + 1), language: request.src, text };
   }
 
   const transcriber = createLiveTranscriber({
@@ -41,20 +45,14 @@ export function createLiveStream(
     hasIdleCore: models.hasIdleCore,
     recognizeWords: (samples) => models.recognizeWords(request.src, samples),
     onPartial(words, range) {
+      const line = createLine(words, range);
       // The model ends any audio with a full stop, even in mid-sentence.
-      const text = removeTrailingPunctuation(formatText(words));
-      onLine({ type: 'partial', ...range, text, language: request.src });
+      onLine({ type: 'partial', ...line, text: removeTrailingPunctuation(line.text) });
     },
     async onFinal(words) {
-      const text = formatText(words);
-      const translatedText = await translateText(text);
-      onLine({
-        type: 'final',
-        ...getEnclosingRange(words),
-        text,
-        language: request.src,
-        translatedText,
-      });
+      const line = createLine(words, getEnclosingRange(words));
+      lastFinalEndMs = line.endMs;
+      onLine({ type: 'final', ...line, translatedText: await translateText(line.text) });
     },
   });
 

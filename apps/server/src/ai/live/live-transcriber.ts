@@ -8,23 +8,16 @@ import {
   isSentenceBoundary,
   SENTENCE_END_PAUSE_MS,
 } from './sentence-boundaries';
-import {
-  createSpeechBuffer,
-  MAX_LEADING_CONTEXT_MS,
-  MAX_UTTERANCE_MS,
-  type Utterance,
-} from './speech-buffer';
+import { type Clip, createSpeechBuffer, MAX_UTTERANCE_MS, type Utterance } from './speech-buffer';
 import { getWordBoundary, listWordsAfter, type WordBoundary } from './word-boundary';
 
 /** The utterance is recognised this far into a silence, so that its final is ready in time. */
 const SPECULATION_PAUSE_MS = 64;
-/** The audio that is recognised around speech. Trailing audio that has not arrived is silence. */
-const LEADING_CONTEXT_MS = 800;
-const TRAILING_CONTEXT_MS = 320;
-/** A short utterance is misheard more often and recognised sooner, so it gets more context. */
-const SHORT_UTTERANCE_MS = 4_000;
+/** An utterance is recognised with enough earlier speech to reach both of these lengths. */
+const MIN_CONTEXT_MS = 320;
+const MIN_CLIP_MS = 3_200;
 /** A partial recognises only this much recent audio, so its delay does not grow with the sentence. */
-const PARTIAL_WINDOW_MS = 2_400;
+const PARTIAL_WINDOW_MS = 1_600;
 const MIN_PARTIAL_INTERVAL_MS = 160;
 
 interface LiveTranscriberOptions {
@@ -49,9 +42,9 @@ export interface LiveTranscriber {
 type Step = () => Promise<void>;
 
 /** The model only estimates where a word ends, so the detected end of speech bounds it. */
-function convertToStreamTime(word: Word, offsetMs: number, speechEndMs: number): Word {
-  const endMs = Math.min(offsetMs + word.endMs, speechEndMs);
-  return { ...word, startMs: Math.min(offsetMs + word.startMs, speechEndMs - 1), endMs };
+function convertToStreamTime(word: Word, clip: Clip, speechEndMs: number): Word {
+  const startMs = Math.min(clip.getStreamMs(word.startMs), speechEndMs - 1);
+  return { text: word.text, startMs, endMs: Math.min(startMs + getDurationMs(word), speechEndMs) };
 }
 
 /**
@@ -75,13 +68,12 @@ export function createLiveTranscriber(options: LiveTranscriberOptions): LiveTran
   let currentRun = Promise.resolve();
   let failure: Error | undefined;
 
-  /** Returns the words in `range` that are not final yet. */
-  async function recognizeRange(range: TimeRange): Promise<Word[]> {
-    const startMs = Math.max(0, range.startMs);
-    const endMs = range.endMs + TRAILING_CONTEXT_MS;
-    const words = await options.recognizeWords(buffer.readSamples({ startMs, endMs }));
-    recognizedMs = range.endMs;
-    const streamWords = words.map((word) => convertToStreamTime(word, startMs, range.endMs));
+  /** Returns the words in the `durationMs` of speech before `endMs` that are not final yet. */
+  async function recognizeClip(endMs: number, durationMs: number): Promise<Word[]> {
+    const clip = buffer.readClip(endMs, durationMs);
+    const words = await options.recognizeWords(clip.samples);
+    recognizedMs = endMs;
+    const streamWords = words.map((word) => convertToStreamTime(word, clip, endMs));
     return listWordsAfter(streamWords, finalBoundary);
   }
 
@@ -98,18 +90,16 @@ export function createLiveTranscriber(options: LiveTranscriberOptions): LiveTran
     const finalWords = pendingWords.slice(0, wordCount);
     finalBoundary = getWordBoundary(pendingWords, wordCount, endMs);
     pendingWords = pendingWords.slice(wordCount);
-    buffer.discardSpeechBefore(finalBoundary.positionMs);
+    buffer.finalizeSpeechBefore(finalBoundary.positionMs);
     for (const sentence of splitWords(finalWords, isSentenceBoundary)) {
       await options.onFinal(sentence);
       partialText = '';
     }
   }
 
-  async function recognizeUtterance(utterance: Utterance): Promise<void> {
-    const { startMs, endMs } = utterance;
-    const isShort = getDurationMs(utterance) < SHORT_UTTERANCE_MS;
-    const contextMs = isShort ? MAX_LEADING_CONTEXT_MS : LEADING_CONTEXT_MS;
-    pendingWords = await recognizeRange({ startMs: startMs - contextMs, endMs });
+  async function recognizeUtterance({ startMs, endMs }: Utterance): Promise<void> {
+    const clipDurationMs = Math.max(MIN_CLIP_MS, MIN_CONTEXT_MS + endMs - startMs);
+    pendingWords = await recognizeClip(endMs, clipDurationMs);
     recognizedUtteranceEndMs = endMs;
     const confirmedWordCount = countConfirmedWords(pendingWords, endMs);
     const lastConfirmedWord = pendingWords[confirmedWordCount - 1];
@@ -118,15 +108,11 @@ export function createLiveTranscriber(options: LiveTranscriberOptions): LiveTran
     }
   }
 
-  async function recognizeWindow({ startMs, endMs }: Utterance): Promise<void> {
+  async function recognizeWindow({ endMs }: Utterance): Promise<void> {
+    const windowWords = await recognizeClip(endMs, MIN_CONTEXT_MS + PARTIAL_WINDOW_MS);
     const windowStartMs = endMs - PARTIAL_WINDOW_MS;
-    const contextEndMs = windowStartMs + LEADING_CONTEXT_MS;
-    const windowWords = await recognizeRange({
-      startMs: Math.max(windowStartMs, startMs - LEADING_CONTEXT_MS),
-      endMs,
-    });
-    const keptWords = pendingWords.filter((word) => word.startMs < contextEndMs);
-    const boundary = getWordBoundary(pendingWords, keptWords.length, contextEndMs);
+    const keptWords = pendingWords.filter((word) => word.startMs < windowStartMs);
+    const boundary = getWordBoundary(pendingWords, keptWords.length, windowStartMs);
     pendingWords = [...keptWords, ...listWordsAfter(windowWords, boundary)];
   }
 
