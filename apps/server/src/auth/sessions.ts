@@ -1,5 +1,5 @@
 import { secondsInDay } from 'date-fns/constants';
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import { getUser } from '../account/users';
 import type { Database } from '../database/connection';

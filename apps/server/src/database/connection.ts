@@ -20,7 +20,7 @@ if (!defaults.user) {
 /** A connection pool or an open transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-export interface DatabaseConnection {
+interface DatabaseConnection {
   pool: Pool;
   database: Database;
 }

@@ -5,7 +5,7 @@ import type { TextTask } from '../ai/text-analysis/text-task';
 
 export type QueueName = 'short_audio' | 'medium_audio' | 'long_audio' | 'text_generation' | 'retry';
 
-export interface TranscriptionInput {
+interface TranscriptionInput {
   kind: 'transcription';
   uploadId: string;
   language: string;

@@ -17,7 +17,8 @@ export const QUEUE_CONCURRENCY: Record<QueueName, number> = {
   medium_audio: 1,
   long_audio: 1,
   text_generation: 2,
-  retry: 6,
+  // The sum of the others, so that one worker can take over the jobs of another.
+  retry: 8,
 };
 
 interface QueueEntry {

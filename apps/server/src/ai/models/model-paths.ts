@@ -28,7 +28,7 @@ export interface TranslationModel {
   vocabularyPath: string;
 }
 
-export function isPackageInstalled(modelDirectory: string, { name, files }: ModelPackage): boolean {
+function isPackageInstalled(modelDirectory: string, { name, files }: ModelPackage): boolean {
   return files.every((file) => existsSync(join(modelDirectory, name, file.name)));
 }
 
