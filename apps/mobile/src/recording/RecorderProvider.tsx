@@ -1,7 +1,10 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { SessionManager } from '@/account/session-manager';
+import { useSessionManager } from '@/account/use-session';
+import { getOrCreate } from '@/platform/get-or-create';
 import { type Services, useServices } from '@/platform/services';
 import type { Library } from '@/storage/library';
 import { useLibrary } from '@/storage/use-library';
@@ -17,7 +20,13 @@ import { RecorderContext } from './use-recorder';
 
 const CLEANUP_DELAY_MS = SOURCE_RETENTION_MS + 15_000;
 
-function createControllers(services: Services, library: Library) {
+/**
+ * A capture outlives its provider: Android unmounts the app, but keeps its process, when the user
+ * swipes it away or changes a system setting such as the font size.
+ */
+const controllersByLibrary = new WeakMap<Library, ReturnType<typeof createControllers>>();
+
+function createControllers(services: Services, library: Library, sessionManager: SessionManager) {
   const microphone = createMicrophone(services);
   const recorder = createRecorder({
     library,
@@ -25,7 +34,14 @@ function createControllers(services: Services, library: Library) {
     battery: services.battery,
     onSaved: (recording) => transcribeIfAutomatic(library, recording.id),
   });
+  void logFailure('Hiding a stale lock-screen timer', services.lockScreenTimer.hideTimer());
   connectSystemIndicators(recorder.store, services);
+  sessionManager.store.subscribe(({ status }) => {
+    // The library stays open for this save.
+    if (status === 'signedOut') {
+      void recorder.stopRecording();
+    }
+  });
   return { microphone, recorder };
 }
 
@@ -36,25 +52,22 @@ function startRecovery(recorder: Recorder): void {
 export function RecorderProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const library = useLibrary();
-  const [controllers] = useState(() => createControllers(services, library));
+  const sessionManager = useSessionManager();
+  const controllers = getOrCreate(controllersByLibrary, library, () =>
+    createControllers(services, library, sessionManager),
+  );
   const { recorder } = controllers;
-  const { lockScreenTimer } = services;
   const savedRecordingId = useStore(recorder.store, (state) => state.savedRecordingId);
 
   useEffect(() => {
-    void logFailure('Hiding a stale lock-screen timer', lockScreenTimer.hideTimer());
     startRecovery(recorder);
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
         startRecovery(recorder);
       }
     });
-    return () => {
-      // A sign-out or a 401 unmounts the provider. The library stays open for this save.
-      void recorder.stopRecording();
-      subscription.remove();
-    };
-  }, [recorder, lockScreenTimer]);
+    return () => subscription.remove();
+  }, [recorder]);
 
   // Deletes the sources of the latest save once their retention has passed.
   useEffect(() => {

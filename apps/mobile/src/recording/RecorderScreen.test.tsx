@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createSessionManager } from '@/account/session-manager';
 import * as recordingDescription from '@/files/RecordingDescription';
 import { IS_LISTED_RECORDING } from '@/storage/recording-rows';
 import { recordings } from '@/storage/schema/recordings';
@@ -127,6 +128,23 @@ test('a 401 signs out and saves the running recording', async () => {
       await library.database.select().from(recordings).where(IS_LISTED_RECORDING),
     ).toMatchObject([{ durationSec: expect.closeTo(5, 1) }]),
   );
+});
+
+test('recording continues when Android recreates the activity', async () => {
+  const { services, library } = await createSignedInPhone();
+  const sessionManager = createSessionManager(services);
+  const { unmount } = renderApp(services, '/recorder', sessionManager);
+  await screen.findByRole('button', { name: 'Stop recording', disabled: false });
+
+  unmount();
+  await services.audioCapture.captureAudio(9000);
+  renderApp(services, '/', sessionManager);
+  await pressControl('Recording, 0:09. Show recorder');
+  await stopRecording();
+
+  expect(await library.database.select().from(recordings)).toMatchObject([
+    { durationSec: expect.closeTo(9, 1) },
+  ]);
 });
 
 test('the launch after a kill tells the user about the recovered recording', async () => {

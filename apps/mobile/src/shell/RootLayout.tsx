@@ -3,11 +3,8 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { createSessionManager } from '@/account/session-manager';
-import { SessionManagerContext } from '@/account/use-session';
 import { ActionSheetHost } from '@/components/ActionSheetHost';
 import { ToastHost } from '@/components/ToastHost';
-import { useServices } from '@/platform/services';
 import { useSettings } from '@/storage/settings';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
@@ -15,8 +12,6 @@ import { createQueryClient } from './query-client';
 import { RootStack } from './RootStack';
 
 export function RootLayout() {
-  const services = useServices();
-  const [sessionManager] = useState(() => createSessionManager(services));
   const [signedOutQueryClient] = useState(createQueryClient);
   const appearance = useSettings((settings) => settings.appearance);
 
@@ -25,9 +20,7 @@ export function RootLayout() {
       <KeyboardProvider>
         <ThemeProvider appearance={appearance}>
           <QueryClientProvider client={signedOutQueryClient}>
-            <SessionManagerContext value={sessionManager}>
-              <RootStack />
-            </SessionManagerContext>
+            <RootStack />
           </QueryClientProvider>
           <ActionSheetHost />
           <ToastHost />

@@ -15,14 +15,12 @@ export function RootStack() {
   const { status } = useSessionState();
 
   useEffect(() => {
-    void loadSettings().then(sessionManager.restoreSession);
-  }, [sessionManager]);
-
-  useEffect(() => {
-    if (status !== 'loading') {
+    if (status === 'loading') {
+      void loadSettings().then(sessionManager.restoreSession);
+    } else {
       hideSplashScreen();
     }
-  }, [status]);
+  }, [sessionManager, status]);
 
   if (status === 'loading') {
     return null;

@@ -5,7 +5,9 @@ import { configure, fireEvent, render, screen } from '@testing-library/react-nat
 import { ExpoRoot } from 'expo-router';
 import createRequireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 
+import { createSessionManager } from '@/account/session-manager';
 import { writeSession } from '@/account/stored-session';
+import { SessionManagerContext } from '@/account/use-session';
 import { type Services, ServicesContext } from '@/platform/services';
 import { useSettings } from '@/storage/settings';
 
@@ -36,15 +38,24 @@ export async function createSignedInPhone() {
   return { services, session, library: await openTestLibrary(services, session.user.id) };
 }
 
-/** Renders the whole app with its real routes. */
-export function renderApp(services: Services, initialUrl = '/') {
+/**
+ * Renders the whole app with its real routes. Rendering it again with the same `sessionManager`
+ * simulates Android recreating the activity in a running process.
+ */
+export function renderApp(
+  services: Services,
+  initialUrl = '/',
+  sessionManager = createSessionManager(services),
+) {
   registerCleanup(async () => {
     await useSettings.setState(useSettings.getInitialState());
     await AsyncStorage.clear();
   });
   return render(
     <ServicesContext value={services}>
-      <ExpoRoot context={routes} location={initialUrl} />
+      <SessionManagerContext value={sessionManager}>
+        <ExpoRoot context={routes} location={initialUrl} />
+      </SessionManagerContext>
     </ServicesContext>,
   );
 }
