@@ -1,5 +1,16 @@
-/** Opens Files for every link from another app, because some routes start the microphone. */
-export function redirectSystemPath({ path }: { path: string }): string {
-  const isExternalLink = !path.startsWith('/');
-  return isExternalLink ? '/' : path;
+/**
+ * Ignores every link from outside the app, because some routes start the microphone. A launch opens
+ * Files; a running app stays on its current screen.
+ */
+export function redirectSystemPath({
+  path,
+  initial,
+}: {
+  path: string;
+  initial: boolean;
+}): string | null {
+  if (path.startsWith('/')) {
+    return path;
+  }
+  return initial ? '/' : null;
 }
