@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { showErrorToast, showToast } from '@/components/toast-store';
 import { type Services, useServices } from '@/platform/services';
-import { logFailure } from '@/recording/log-failure';
+import { useKeepAwake } from '@/platform/use-keep-awake';
 import type { Library } from '@/storage/library';
 import { useLibrary } from '@/storage/use-library';
 import { transcribeIfAutomatic } from '@/transcript/transcribe-if-automatic';
@@ -15,8 +15,6 @@ import { createSyncController, type SyncController } from './sync/sync-controlle
 import { isSyncActive } from './sync/sync-state';
 import { formatSyncOutcome } from './sync/sync-summary';
 import { DevicesContext } from './use-devices';
-
-const KEEP_AWAKE_TAG = 'deviceSync';
 
 function createDevices({ deviceLink, secretStore }: Services, library: Library) {
   const finder = createDeviceFinder(library.database, deviceLink);
@@ -28,20 +26,6 @@ function createDevices({ deviceLink, secretStore }: Services, library: Library) 
       void transcribeIfAutomatic(library, recording.id).catch(showErrorToast),
   });
   return { ...dependencies, syncController };
-}
-
-/** iOS suspends the app, and with it the download, when the screen locks. */
-function useKeepAwakeDuringSync({ store }: SyncController): void {
-  const { keepAwake } = useServices();
-  const isSyncing = useStore(store, isSyncActive);
-  useEffect(() => {
-    if (!isSyncing) {
-      return undefined;
-    }
-    void logFailure('Enabling keep-awake', keepAwake.setEnabled(true, KEEP_AWAKE_TAG));
-    return () =>
-      void logFailure('Disabling keep-awake', keepAwake.setEnabled(false, KEEP_AWAKE_TAG));
-  }, [isSyncing, keepAwake]);
 }
 
 /** Reports the end of a sync to a user who has left the device's screen. */
@@ -63,8 +47,9 @@ export function DevicesProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const library = useLibrary();
   const [devices] = useState(() => createDevices(services, library));
+  const isSyncing = useStore(devices.syncController.store, isSyncActive);
 
-  useKeepAwakeDuringSync(devices.syncController);
+  useKeepAwake(isSyncing, 'deviceSync');
   useSyncOutcomeToast(devices.syncController);
   useEffect(() => () => devices.syncController.cancelSync(), [devices]);
 
