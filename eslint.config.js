@@ -31,6 +31,89 @@ const APP_IMPORTS = {
   message: 'The contract must not import an app.',
 };
 
+// Node, the browser preview and TypeScript's libraries all have these APIs, so only a phone would fail.
+const HERMES_MESSAGE = 'Hermes, React Native and Expo do not provide this API.';
+const MISSING_GLOBALS = [
+  'AsyncDisposableStack',
+  'Atomics',
+  'BroadcastChannel',
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'DisposableStack',
+  'DOMParser',
+  'FinalizationRegistry',
+  'Float16Array',
+  'Iterator',
+  'MessageChannel',
+  'SharedArrayBuffer',
+  'Temporal',
+  'WebAssembly',
+  'Worker',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'sessionStorage',
+];
+const MISSING_PROPERTIES_BY_OBJECT = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Math: ['f16round', 'sumPrecise'],
+  Object: ['groupBy'],
+  RegExp: ['escape'],
+  Symbol: ['asyncDispose', 'dispose', 'species'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+  crypto: ['subtle'],
+  signal: ['reason'],
+};
+const MISSING_METHODS = [
+  'getOrInsert',
+  'getOrInsertComputed',
+  'throwIfAborted',
+  'toBase64',
+  'toHex',
+  'toSorted',
+  'transferToFixedLength',
+];
+const ITERATOR_HELPER_SELECTOR =
+  'MemberExpression[object.callee.property.name=/^(entries|keys|matchAll|values)$/]' +
+  '[object.callee.object.name!="Object"]' +
+  '[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]';
+
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+    ...Object.entries(MISSING_PROPERTIES_BY_OBJECT).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+    ),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: ITERATOR_HELPER_SELECTOR,
+      message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+    },
+    { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no `v` flag. Use `u`.' },
+    { selector: 'VariableDeclaration[kind=/using/]', message: 'Hermes has no `Symbol.dispose`.' },
+  ],
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -78,4 +161,13 @@ export default defineConfig(
   ),
   restrictImports(['apps/server/src/ai/**/*.ts'], [HTTP_AND_SQL_IMPORTS]),
   restrictImports(['packages/**/*.ts'], [APP_IMPORTS]),
+  {
+    files: [
+      'apps/mobile/{app,src}/**/*.{ts,tsx}',
+      'apps/mobile/index.tsx',
+      'packages/contract/**/*.ts',
+    ],
+    ignores: TEST_FILES,
+    rules: HERMES_RULES,
+  },
 );
