@@ -39,10 +39,16 @@ export function TranscribePrompt({ recording }: { recording: Recording }) {
           title={languageName}
           accessibilityLabel={`Language: ${languageName}`}
           variant="secondary"
+          size="small"
           icon="language"
           onPress={() => showLanguagePicker(setLanguage)}
         />
-        <Button title="Transcribe" accessibilityLabel="Transcribe" onPress={handleTranscribe} />
+        <Button
+          title="Transcribe"
+          accessibilityLabel="Transcribe"
+          size="small"
+          onPress={handleTranscribe}
+        />
       </View>
     </EmptyState>
   );

@@ -92,6 +92,18 @@ describe('transcribing', () => {
     expect(await getRecording(database, recordingId)).toMatchObject({ language: 'de' });
   });
 
+  test("offers the server's languages after a restart without network", async () => {
+    const { services, url } = await openRecording();
+    await screen.findByText('No transcript yet');
+    screen.unmount();
+    services.networkMonitor.setOnline(false);
+    renderApp(services, url);
+
+    await pressControl('Language: English');
+
+    expect(await screen.findByRole('button', { name: 'German' })).toBeOnTheScreen();
+  });
+
   test("shows the server's refusal, and Retry transcribes", async () => {
     const { services } = await openRecording();
     const refusal = createRefusal(413, 'audio_too_long', 'This recording is over 8 hours long.');

@@ -1,6 +1,6 @@
 import { MAX_VOICEPRINT_SAMPLE_SEC, MIN_VOICEPRINT_SAMPLE_SEC } from '@earmark/contract/limits';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { HeaderButton } from '@/components/HeaderButton';
@@ -20,6 +20,8 @@ import { VoiceprintNameForm } from './VoiceprintNameForm';
 
 /** The saved audio can be slightly shorter than the timer shows. */
 const MIN_STOP_DURATION_MS = MIN_VOICEPRINT_SAMPLE_SEC * 1000 + 500;
+/** A shorter window needs smaller parts to show both the prompt and the level meter. */
+const MIN_REGULAR_WINDOW_HEIGHT = 750;
 
 const READING_PROMPT =
   'Every Thursday morning I walk through the park to the old bridge, where a small shop sells ' +
@@ -30,6 +32,7 @@ export function NewVoiceprintScreen() {
   const recorder = useSampleRecorder(MAX_VOICEPRINT_SAMPLE_SEC);
   const { sample, error, startSample } = recorder;
   const [name, setName] = useState('');
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   const sheetProps = {
     title: 'New voiceprint',
     left: (
@@ -65,14 +68,18 @@ export function NewVoiceprintScreen() {
             message={`The recording stopped before ${MIN_VOICEPRINT_SAMPLE_SEC} seconds. Please try again.`}
           />
         )}
-        <ReadingPrompt />
+        <ReadingPrompt isCompact={isCompact} />
       </View>
-      <LevelMeter levels={recorder.levels} durationMs={recorder.durationMs} height={120} />
+      <LevelMeter
+        levels={recorder.levels}
+        durationMs={recorder.durationMs}
+        height={isCompact ? 48 : 120}
+      />
     </SheetScreen>
   );
 }
 
-function ReadingPrompt() {
+function ReadingPrompt({ isCompact }: { isCompact: boolean }) {
   const { colors } = useTheme();
   return (
     <>
@@ -80,7 +87,7 @@ function ReadingPrompt() {
         Somewhere quiet, ask the speaker to read this aloud in their normal voice.
       </Text>
       <View style={[styles.promptCard, { backgroundColor: colors.accentTint }]}>
-        <Text style={styles.promptText}>{READING_PROMPT}</Text>
+        <Text style={!isCompact && styles.largePromptText}>{READING_PROMPT}</Text>
       </View>
     </>
   );
@@ -128,7 +135,7 @@ const styles = StyleSheet.create({
   instructions: { flexGrow: 1, gap: 14, padding: SCREEN_MARGIN, paddingTop: 4 },
   centeredText: { textAlign: 'center' },
   promptCard: { padding: SCREEN_MARGIN, borderRadius: CORNER_RADIUS },
-  promptText: { fontSize: 20, lineHeight: 29 },
+  largePromptText: { fontSize: 20, lineHeight: 29 },
   controls: { alignItems: 'center', paddingTop: 8, paddingBottom: 20 },
   hint: { marginBottom: 14, textAlign: 'center' },
 });
