@@ -84,7 +84,7 @@ export async function startHeadlessApp(baseUrl: string, token: string) {
     return listSegments(database, recordingId);
   }
 
-  async function close() {
+  async function closeApp() {
     queue.stop();
     await library.close();
     await rm(rootDirectory, { recursive: true });
@@ -98,6 +98,6 @@ export async function startHeadlessApp(baseUrl: string, token: string) {
     queueTranscription,
     waitForJob,
     waitForTranscript,
-    close,
+    close: closeApp,
   };
 }

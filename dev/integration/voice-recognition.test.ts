@@ -13,6 +13,8 @@ import { type ServerProcess, startServerProcess } from '../server/server-process
 import { signIn } from '../server/sign-in';
 import { type HeadlessApp, startHeadlessApp } from './headless-app';
 
+const MODEL_LOADING_TIMEOUT_MS = 180_000;
+
 /** Returns a telephone call, and the longest usable clip of its first speaker from another call. */
 function loadCallAndSample() {
   const [call] = loadConversations().filter(({ set }) => set === 'harper-valley');
@@ -50,7 +52,7 @@ describe.skipIf(SHOULD_SKIP_SHARED_DATA_TESTS)('with real voices and models', ()
   beforeAll(async () => {
     server = await startServerProcess({ modelDirectory: SHARED_MODEL_DIRECTORY });
     return () => server.close();
-  });
+  }, MODEL_LOADING_TIMEOUT_MS);
 
   beforeEach(async () => {
     app = await startHeadlessApp(server.url, (await signIn(server.url)).token);

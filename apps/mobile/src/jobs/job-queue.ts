@@ -81,7 +81,13 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
     const { signal } = abortController;
     const onActivityChange = (activity: JobActivity) => storeActivity(job, activity);
     try {
-      await runJob(job, { ...options, conditions, signal, onActivityChange, onUnauthorized: stop });
+      await runJob(job, {
+        ...options,
+        conditions,
+        signal,
+        onActivityChange,
+        onUnauthorized: stopQueue,
+      });
     } catch (error) {
       // A failure that cannot be stored, as on a full disk, leaves the job pending.
       logQueueError(error);
@@ -161,7 +167,7 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
     requestScheduling();
   }
 
-  function stop() {
+  function stopQueue() {
     isStarted = false;
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     reconcileRuns([]);
@@ -178,7 +184,7 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
       ];
       applyNetworkState();
     },
-    stop,
+    stop: stopQueue,
     setInForeground: (isInForeground) => conditions.setState({ isInForeground }),
     retryJob: (jobId) => updateJobStatus(database, handlers, jobId, { status: 'queued' }),
     cancelJob,

@@ -16,7 +16,7 @@ interface RetryOptions {
 }
 
 /** Returns whether the request that failed with `error` may succeed if it is repeated. */
-export function isTransientError(error: unknown): error is RequestError {
+function isTransientError(error: unknown): error is RequestError {
   if (!(error instanceof RequestError)) {
     return false;
   }
