@@ -11,8 +11,6 @@ import { extractTerms } from './retrieval-terms';
 import { foldSearchText } from './search-text';
 import type { SourceSegment } from './segments';
 
-export type { SegmentRange, TermMatch };
-
 const MAX_SEARCH_TERM_COUNT = 8;
 const CUE_IMPORTANCE = 0.2;
 const REPLY_SEGMENT_COUNT = 2;
@@ -27,7 +25,7 @@ const INTENT_CUES: Record<QuestionIntent, string[]> = {
   fact: [],
 };
 
-export interface PositionedSegment extends SourceSegment {
+interface PositionedSegment extends SourceSegment {
   /** The 0-based index of the segment in its recording. */
   position: number;
 }

@@ -93,6 +93,14 @@ test("takes the assignee and due date from a volunteer's reply", () => {
   ]);
 });
 
+test('quotes the remark that a bare promise responds to', () => {
+  expect(
+    findActionItems(['Ana: The nightly build fails on Windows.', "Ben: I'll look into it."]),
+  ).toMatchObject([
+    { text: 'Look into it: “The nightly build fails on Windows.”', assigneeName: 'Ben' },
+  ]);
+});
+
 test('drops a request that is refused', () => {
   expect(findActionItems(['Ana: Can you book the room?', "Ben: Sorry, I can't."])).toEqual([]);
 });

@@ -9,7 +9,7 @@ import { listSegments, listTerms, type Statement, type Word } from '../statement
 import { formatAssigneeName, formatVolunteerName } from './assignees';
 import { findTaskMention } from './task-mentions';
 import { findAcceptance, findDeadlineRemark, isRefused } from './task-replies';
-import { type Conversation, isClearTask, isLikelyTask } from './task-score';
+import { type Conversation, findTaskSubject, isClearTask, isLikelyTask } from './task-score';
 import { resolveObject } from './task-wording';
 
 const REPLY_STATEMENT_COUNT = 2;
@@ -60,9 +60,11 @@ function findClauseTask(
   );
   const replies = listReplies(statements, statementIndex, REPLY_STATEMENT_COUNT);
   const acceptance = findAcceptance(mention, statement, replies);
+  const isClear = isClearTask(words, conversation);
+  const subject = isClear ? undefined : findTaskSubject(mention, statementIndex, conversation);
   if (
     isRefused(statement, replies) ||
-    !isClearTask(words, conversation) ||
+    !(isClear || subject) ||
     !isLikelyTask(mention, acceptance !== undefined, statementIndex, conversation)
   ) {
     return undefined;
@@ -73,7 +75,7 @@ function findClauseTask(
     (remark) => remark !== undefined,
   );
   return {
-    text,
+    text: subject ? `${text}: “${subject.text}”` : text,
     deadlineText: [`${text}.`, ...remarks.map((remark) => remark.text)].join(' '),
     assigneeName:
       formatAssigneeName(mention.name, speakerLabels) ??
@@ -81,9 +83,12 @@ function findClauseTask(
     statement,
     acceptance,
     segments: [
-      ...new Set([...listSegments(words), ...remarks.flatMap(({ segments }) => segments)]),
+      ...new Set([
+        ...listSegments(words),
+        ...[...remarks, subject].flatMap((source) => source?.segments ?? []),
+      ]),
     ],
-    terms: listTerms(words),
+    terms: listTerms([...words, ...(subject?.words ?? [])]),
   };
 }
 
@@ -138,5 +143,5 @@ export function findTasks(conversation: Conversation): Task[] {
 
 /** Returns `task` as a line of notes, with its assignee. */
 export function formatTask({ text, assigneeName }: Task): string {
-  return assigneeName ? `${text} (${assigneeName}).` : `${text}.`;
+  return (assigneeName ? `${text} (${assigneeName})` : text).replace(/(?<!”)$/, '.');
 }

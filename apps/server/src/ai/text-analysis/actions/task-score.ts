@@ -1,7 +1,8 @@
 import type { TranscriptAnalysis } from '../analysis/analyze-transcript';
 import { rateWording } from '../analysis/note-quality';
 import { hasDanglingReference } from '../statements/references';
-import { joinNormalForms, listTerms, type Word } from '../statements/statement';
+import { isAdjacent } from '../statements/replies';
+import { joinNormalForms, listTerms, type Statement, type Word } from '../statements/statement';
 import { hasDeadline, IMMEDIATE_PATTERN, startsWithTaskVerb } from './task-cues';
 import type { TaskMention } from './task-mentions';
 
@@ -21,6 +22,9 @@ const MIN_TASK_SCORE = 2.5;
 const MIN_PRESENTATION_TASK_SCORE = 4.5;
 const MIN_WORDING_RATE = 0.56;
 const MAX_TASK_WORD_COUNT = 32;
+const MAX_PROMISE_WORD_COUNT = 8;
+const MAX_SUBJECT_WORD_COUNT = 22;
+const SUBJECT_LOOKBACK_COUNT = 3;
 
 export interface Conversation extends Pick<
   TranscriptAnalysis,
@@ -48,6 +52,30 @@ export function isClearTask(words: Word[], { isShort }: Conversation): boolean {
     // A deadline outweighs a poor rating, which may only come from an unusual product name.
     (isShort || hasDeadline(words) || rateWording(words) >= MIN_WORDING_RATE)
   );
+}
+
+/** Returns the remark that a promise such as "I'll look into it" responds to, if it reads well. */
+export function findTaskSubject(
+  { owner, words }: TaskMention,
+  statementIndex: number,
+  { statements, isShort }: Conversation,
+): Statement | undefined {
+  if (owner !== 'speaker' || words.length > MAX_PROMISE_WORD_COUNT || !startsWithTaskVerb(words)) {
+    return undefined;
+  }
+  const subject = statements
+    .slice(Math.max(0, statementIndex - SUBJECT_LOOKBACK_COUNT), statementIndex)
+    .findLast((statement) => listTerms(statement.words).length > 1);
+  const isReadable =
+    subject?.isWellFormed &&
+    !subject.isDependent &&
+    subject.words.length <= MAX_SUBJECT_WORD_COUNT &&
+    rateWording(subject.words) >= MIN_WORDING_RATE;
+  const promise = statements[statementIndex];
+  // In a long monologue, the speaker's own previous sentence is too often about something else.
+  const isResponse =
+    isAdjacent(subject, promise) && (isShort || subject?.speakerLabel !== promise?.speakerLabel);
+  return isReadable && isResponse ? subject : undefined;
 }
 
 export function isLikelyTask(

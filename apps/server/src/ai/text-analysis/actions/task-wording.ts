@@ -80,13 +80,7 @@ export function normalizeTask(words: Word[]): Word[] {
 /** Whether `words` are a whole imperative phrase about something that a person can do. */
 export function isTaskPhrase(words: Word[]): boolean {
   const [verb, nextWord] = words;
-  if (
-    !verb ||
-    !nextWord ||
-    !isUninflected(verb) ||
-    isNegation(verb.normal) ||
-    hasTag(nextWord, 'AUX')
-  ) {
+  if (!verb || !isUninflected(verb) || isNegation(verb.normal) || hasTag(nextWord, 'AUX')) {
     return false;
   }
   return (

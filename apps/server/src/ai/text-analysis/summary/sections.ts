@@ -35,7 +35,7 @@ export interface NoteGroup {
   notes: Note[];
 }
 
-export interface SectionContext {
+interface SectionContext {
   analysis: TranscriptAnalysis;
   tasks: Task[];
   /** The notes that other sections already show. */

@@ -5,18 +5,18 @@ import type {
   SummaryResponse,
 } from '@earmark/contract/summaries';
 
-export interface LineGroup {
+interface LineGroup {
   subheading?: string;
   lines: LineReference[];
 }
 
-export interface SummarySection {
+interface SummarySection {
   heading: string;
   groups: LineGroup[];
 }
 
 /** A summary as either engine writes it, before it is rendered as Markdown. */
-export interface SummaryDocument {
+interface SummaryDocument {
   keyPoints: LineReference[];
   sections: SummarySection[];
   actionItems: GeneratedActionItem[];
