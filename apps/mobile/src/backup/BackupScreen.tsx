@@ -5,6 +5,7 @@ import { GroupedSection } from '@/components/GroupedSection';
 import { Screen } from '@/components/Screen';
 import { showErrorToast } from '@/components/toast-store';
 import { formatSize } from '@/formatting/format-quantity';
+import { useForegroundStore } from '@/platform/use-foreground-store';
 import { recordings } from '@/storage/schema/recordings';
 import { segments } from '@/storage/schema/transcripts';
 import { useLibraryQuery } from '@/storage/use-library-query';
@@ -17,7 +18,7 @@ import { useBackupController } from './use-backup-controller';
 /** Separate from the screen, so that a progress update renders only this section. */
 function BackupStatus() {
   const controller = useBackupController();
-  const { operation, progress, outcome } = useStore(controller.store);
+  const { operation, progress, outcome } = useForegroundStore(controller.store, (state) => state);
   if (operation) {
     return (
       <BackupProgressSection

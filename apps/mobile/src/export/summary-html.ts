@@ -19,6 +19,7 @@ h2 { margin: 20pt 0 8pt; padding-bottom: 3pt; font-size: 14pt; border-bottom: 0.
 h3 { margin: 12pt 0 4pt; font-size: 11pt; }
 p { margin: 0 0 5pt; break-inside: avoid; }
 small, .caption { color: #6c6c70; font-size: 9.5pt; }
+small { margin-inline-start: 4pt; }
 .item, .openTask, .doneTask { padding-inline-start: 16pt; }
 p::before { display: inline-block; width: 16pt; margin-inline-start: -16pt; color: #007aff; }
 .item::before { content: '•'; }

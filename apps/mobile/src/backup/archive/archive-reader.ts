@@ -8,8 +8,8 @@ import { BackupError } from '../backup-error';
 import { type ByteSource, CHECKSUMS_ENTRY_NAME, streamWithChecksum } from './content-checksum';
 import { decodeTarHeader, getPaddingBytes, TAR_BLOCK_BYTES, TAR_TRAILER_BYTES } from './tar-header';
 
-/** A JSON entry is parsed in memory. The records of an eight-hour recording take about 3 MB. */
-const MAX_JSON_ENTRY_BYTES = 64 * 1024 ** 2;
+/** A JSON entry is parsed in memory. The records of an eight-hour recording take a few megabytes. */
+export const MAX_JSON_ENTRY_BYTES = 64 * 1024 ** 2;
 
 const checksumsSchema = z.record(z.string(), z.hash('sha256'));
 

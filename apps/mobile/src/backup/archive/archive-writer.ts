@@ -2,6 +2,7 @@ import { assertNotAborted } from '@/jobs/run-conditions';
 import type { FileWriter } from '@/platform/file-store';
 
 import type { BackupContext } from '../backup-context';
+import { MAX_JSON_ENTRY_BYTES } from './archive-reader';
 import {
   type ByteSource,
   CHECKSUMS_ENTRY_NAME,
@@ -37,9 +38,14 @@ export function createArchiveWriter(
     await output.appendBytes(new Uint8Array(getPaddingBytes(sizeBytes)));
   }
 
-  function addJson(name: string, value: unknown): Promise<void> {
+  async function addJson(name: string, value: unknown): Promise<void> {
     const bytes = new TextEncoder().encode(JSON.stringify(value));
-    return addFile(name, {
+    if (bytes.length > MAX_JSON_ENTRY_BYTES) {
+      throw new RangeError(
+        `${name} has ${bytes.length} bytes, over the limit of ${MAX_JSON_ENTRY_BYTES}`,
+      );
+    }
+    await addFile(name, {
       sizeBytes: bytes.length,
       readRange: async (offsetBytes, lengthBytes) =>
         bytes.slice(offsetBytes, offsetBytes + lengthBytes),

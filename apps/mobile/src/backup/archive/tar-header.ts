@@ -20,7 +20,7 @@ const SPACE_CHARACTER_CODE = 0x20;
 
 type FieldName = keyof typeof FIELD_RANGES;
 
-export interface TarHeader {
+interface TarHeader {
   name: string;
   sizeBytes: number;
 }
