@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import sherpaOnnx from 'sherpa-onnx-node';
 
+import { conditionSpeech } from '../audio/condition-speech';
 import { convertSampleCountToMs, SAMPLE_RATE_HZ } from '../audio/pcm';
 import { runInTemporaryDirectory } from '../audio/temporary-directory';
 import { listRecognitionModels, type RecognitionModel } from '../models/model-paths';
@@ -103,7 +104,10 @@ async function createRecognizer(model: RecognitionModel): Promise<Recognizer> {
       paddedSamples.set(samples);
 
       const stream = recognizer.createStream();
-      stream.acceptWaveform({ samples: paddedSamples, sampleRate: SAMPLE_RATE_HZ });
+      stream.acceptWaveform({
+        samples: conditionSpeech(paddedSamples),
+        sampleRate: SAMPLE_RATE_HZ,
+      });
       const result = await recognizer.decodeAsync(stream);
       const tokens = result.tokens
         .map((text, index) => ({

@@ -2,13 +2,13 @@ import { getDurationMs, getTotalDurationMs, padRanges, type TimeRange } from '..
 import { getFrameRange, VOICE_FRAME_MS } from './voice-detector';
 
 /** Keeps the soft first and last sounds of a word, which the detector misses. */
-const SPEECH_PADDING_MS = 240;
+const SPEECH_PADDING_MS = 160;
 /** The model is most accurate between these lengths, and its memory use grows quadratically. */
 const MIN_CHUNK_MS = 9_000;
 const MAX_CHUNK_MS = 20_000;
 /** A pause this long ends a chunk of any length. */
 const FINAL_PAUSE_MS = 2_000;
-const LOOKAHEAD_MS = 1_000;
+const LOOKAHEAD_MS = 800;
 /** Longer than the closure of a plosive, so that the quietest interval lies between two words. */
 const QUIET_INTERVAL_MS = 160;
 

@@ -2,7 +2,12 @@ import { accessSync } from 'node:fs';
 
 import sherpaOnnx from 'sherpa-onnx-node';
 
-import { concatenateSamples, convertMsToSampleCount, SAMPLE_RATE_HZ } from '../audio/pcm';
+import {
+  concatenateSamples,
+  convertMsToSampleCount,
+  getPeakAmplitude,
+  SAMPLE_RATE_HZ,
+} from '../audio/pcm';
 import type { TimeRange } from '../audio/time-range';
 
 export const VOICE_FRAME_MS = 32;
@@ -13,6 +18,10 @@ const SPEECH_PROBABILITY_THRESHOLD = 0.3;
 /** Turns off the library's own smoothing; it treats 0 as "use the default". */
 const MIN_STATE_DURATION_SEC = 0.001;
 const MAX_SPEECH_DURATION_SEC = 30;
+// The model takes a quiet voice that follows a loud one for background, so quiet audio is raised.
+const MIN_PEAK_AMPLITUDE = 0.07;
+const MAX_GAIN = 20;
+const PEAK_DECAY_PER_FRAME = 0.9;
 
 export interface VoiceDetector {
   /**
@@ -49,13 +58,23 @@ export function createVoiceDetector(modelPath: string): VoiceDetector {
     2 * MAX_SPEECH_DURATION_SEC,
   );
   let pendingSamples: Float32Array = new Float32Array(0);
+  let recentPeakAmplitude = 0;
+
+  function amplifyQuietFrame(frame: Float32Array): Float32Array {
+    recentPeakAmplitude = Math.max(
+      getPeakAmplitude(frame),
+      recentPeakAmplitude * PEAK_DECAY_PER_FRAME,
+    );
+    const gain = Math.min(MAX_GAIN, MIN_PEAK_AMPLITUDE / recentPeakAmplitude);
+    return gain > 1 ? frame.map((sample) => sample * gain) : frame;
+  }
 
   return {
     detectSpeechFrames(samples) {
       pendingSamples = concatenateSamples([pendingSamples, samples]);
       const speechFlags: boolean[] = [];
       while (pendingSamples.length >= FRAME_SAMPLE_COUNT) {
-        vad.acceptWaveform(pendingSamples.subarray(0, FRAME_SAMPLE_COUNT));
+        vad.acceptWaveform(amplifyQuietFrame(pendingSamples.subarray(0, FRAME_SAMPLE_COUNT)));
         speechFlags.push(vad.isDetected());
         pendingSamples = pendingSamples.subarray(FRAME_SAMPLE_COUNT);
       }
