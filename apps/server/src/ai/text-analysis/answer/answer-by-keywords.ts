@@ -117,9 +117,6 @@ function createCandidate(
   const isOfAnswerType = answer.some(
     (statement) => statement !== analysis.statements[index - 1] && hasAnswerType(statement),
   );
-  const hasEveryKeyword = query.keywords.every(
-    ({ importance }, keywordIndex) => importance < 1 || passage.keywordCounts[keywordIndex] !== 0,
-  );
   const isAssertion = isFact && assertsKeyword(match, query);
   return {
     segment: passage.segment,
@@ -130,7 +127,7 @@ function createCandidate(
       (isOfAnswerType ? ANSWER_TYPE_FACTOR : 1) *
       (answer.some((statement) => decisions.includes(statement)) ? DECISION_FACTOR : 1),
     clarity: rateClarity(answer, match.isQuestion),
-    isDirect: hasEveryKeyword && (isOfAnswerType || isAssertion || match.isQuestion),
+    isDirect: isOfAnswerType || isAssertion || match.isQuestion,
     line: createAnswerLine(answer, match.isQuestion, analysis.speakerLabels.length > 1),
   };
 }
