@@ -1,6 +1,6 @@
 import { createContext } from 'react';
-import { useStore } from 'zustand';
 
+import { useForegroundStore } from '@/platform/use-foreground-store';
 import { useRequiredContext } from '@/platform/use-required-context';
 
 import type { LiveController } from './live-controller';
@@ -13,5 +13,5 @@ export function useLiveController(): LiveController {
 }
 
 export function useLiveState<Value>(selector: (state: LiveState) => Value): Value {
-  return useStore(useLiveController().store, selector);
+  return useForegroundStore(useLiveController().store, selector);
 }

@@ -34,8 +34,12 @@ interface LiveSocketOptions {
 export function serveLiveSocket(socket: WebSocket, options: LiveSocketOptions): void {
   const { liveEngine, liveRequest, logger } = options;
   const stream = liveEngine.openStream(liveRequest, sendMessage);
-  const idleTimer = setTimeout(() => endSession('idleTimeout'), IDLE_TIMEOUT_MS);
   const isWithinRateLimit = createAudioRateLimit();
+  let idleTimer = startIdleTimer();
+
+  function startIdleTimer() {
+    return setTimeout(() => endSession('idleTimeout'), IDLE_TIMEOUT_MS);
+  }
 
   function sendMessage(message: LiveMessage): void {
     socket.send(JSON.stringify(message));
@@ -93,7 +97,8 @@ export function serveLiveSocket(socket: WebSocket, options: LiveSocketOptions): 
   }
 
   function handleFrame(frame: Buffer, isBinary: boolean): void {
-    idleTimer.refresh();
+    clearTimeout(idleTimer);
+    idleTimer = startIdleTimer();
     const audioCostMs = Math.max(frame.length / LIVE_BYTES_PER_MS, MIN_AUDIO_FRAME_COST_MS);
     if (frame.length > MAX_LIVE_FRAME_BYTES) {
       endSession('frameTooLarge');

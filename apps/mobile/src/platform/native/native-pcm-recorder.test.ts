@@ -24,7 +24,7 @@ jest.mock('react-native-audio-api', () => {
     AudioRecorder: jest.fn(() => mockRecorder),
     AudioManager: {
       setAudioSessionOptions: jest.fn(),
-      setAudioSessionActivity: jest.fn(),
+      setAudioSessionActivity: jest.fn(async () => undefined),
       observeAudioInterruptions: jest.fn(),
       disableSessionManagement: jest.fn(),
       addSystemEventListener: addListener,

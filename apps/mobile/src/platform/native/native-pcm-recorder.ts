@@ -78,7 +78,9 @@ async function activateAudioSession(): Promise<void> {
 
 async function releaseAudioSession(): Promise<void> {
   AudioManager.observeAudioInterruptions(false);
-  await AudioManager.setAudioSessionActivity(false);
+  await AudioManager.setAudioSessionActivity(false).catch((error: unknown) =>
+    console.warn('Deactivating the audio session failed', error),
+  );
   // Leaves the session to expo-audio until `setAudioSessionOptions` is called again.
   AudioManager.disableSessionManagement();
 }
