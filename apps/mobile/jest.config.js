@@ -34,7 +34,12 @@ function createProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     testEnvironment: '<rootDir>/src/test/jest-environment.js',
     setupFilesAfterEnv: ['<rootDir>/src/test/jest-setup.ts'],
-    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Jest cannot parse this package's `exports` patterns.
+      '^chrono-node/en$': require.resolve('chrono-node/en'),
+    },
     transform: { ...assetTransforms, '\\.m?[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   };
