@@ -1,5 +1,6 @@
 import { getEnglishWords } from './english-words';
 import { EPSILON_LABEL, type Fst } from './fst';
+import { capitalizeText } from './word';
 
 export const BLANK_TOKEN = '<blk>';
 const WORD_START_MARKER = '▁';
@@ -13,8 +14,10 @@ const PUNCTUATION_COST = -TOKEN_COST;
 const FREQUENCY_WEIGHT = 0.2;
 /** About the count of the most frequent words, which cost nothing. */
 const FREE_OCCURRENCE_COUNT = 1_000_000;
-/** About twice the cost of the rarest listed word. */
-const UNLISTED_WORD_COST = 5;
+/** Above the cost of the rarest listed word. */
+const UNLISTED_WORD_COST = 3.5;
+/** Above `TOKEN_COST`, so that several listed words are cheaper than one long unlisted word. */
+const UNLISTED_TOKEN_COST = -0.25;
 
 /** Rarer entries of the word list are often misspellings. */
 const MIN_OCCURRENCE_COUNT = 3;
@@ -53,7 +56,7 @@ function createLexicon(): LexiconEntry[] {
       return [];
     }
     const lowerCase = NEGATION_STEM_PATTERN.test(word) ? `${word}'t` : word;
-    const capitalized = lowerCase.charAt(0).toUpperCase() + lowerCase.slice(1);
+    const capitalized = capitalizeText(lowerCase);
     const usualCase = entry.isUsuallyCapitalized ? capitalized : lowerCase;
     const spellings =
       occurrenceCount >= MIN_OCCURRENCE_COUNT_FOR_BOTH_CASES
@@ -138,7 +141,7 @@ export function createDecodingGraph(tokens: string[]): Fst {
       if (token.startsWith(WORD_START_MARKER)) {
         addArc(startState, token, tokenState, UNLISTED_WORD_COST);
       } else {
-        addArc(innerState, token, tokenState, TOKEN_COST);
+        addArc(innerState, token, tokenState, UNLISTED_TOKEN_COST);
       }
     }
   }

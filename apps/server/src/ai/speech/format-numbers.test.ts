@@ -27,6 +27,8 @@ test.each([
   ['between two hundred and three hundred', 'between 200 and 300'],
   ['at ten thirty', 'at 10:30'],
   ['March twenty second', 'March 22nd'],
+  ['on september twenty eighth', 'on September 28th'],
+  ['Q three twenty nineteen', 'Q3 2019'],
   ['twenty, thirty', '20, 30'],
 ])('writes "%s" as "%s"', (spokenText, expectedText) => {
   expect(formatText(spokenText)).toBe(expectedText);
@@ -35,6 +37,7 @@ test.each([
 test.each([
   'one of them',
   'no one came',
+  'we may march',
   'fifty fifty',
   'twenty four seven',
   'fifteen twenty minutes',

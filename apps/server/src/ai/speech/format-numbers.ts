@@ -8,6 +8,7 @@ import {
   parseNumberPair,
 } from './spoken-numbers';
 import {
+  capitalizeText,
   getPhraseWords,
   removeTrailingPunctuation,
   replaceWordSpans,
@@ -30,6 +31,7 @@ const YEAR_PREPOSITIONS = new Set(['in', 'since', 'year']);
 const TIME_PREPOSITIONS = new Set(['at', 'by', 'until', 'till', 'before', 'after']);
 const MONTH_PATTERN =
   /^(january|february|march|april|may|june|july|august|september|october|november|december)$/;
+const MONTHS_THAT_ARE_VERBS = new Set(['march', 'may']);
 const WORDS_AFTER_VERB_DO = new Set(['not', 'i', 'you', 'we', 'they', 'have', 'it', 'so']);
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
@@ -195,7 +197,23 @@ function findNumberReplacement(words: Word[], startIndex: number): WordReplaceme
   return undefined;
 }
 
+/** Writes "Q three" as "Q3", and capitalizes a month, which the model leaves lower-case in a date. */
+function findCalendarReplacement(words: Word[], startIndex: number): WordReplacement | undefined {
+  const [word = '', nextWord = ''] = getPhraseWords(words, startIndex, 2).map(({ text }) =>
+    removeTrailingPunctuation(text),
+  );
+  const quarter = word === 'Q' && parseInteger([nextWord]);
+  if (quarter && quarter <= 4) {
+    return { text: `Q${quarter}`, wordCount: 2 };
+  }
+  const isMonth = MONTH_PATTERN.test(word) && !MONTHS_THAT_ARE_VERBS.has(word);
+  return isMonth ? { text: capitalizeText(word), wordCount: 1 } : undefined;
+}
+
 /** Writes English years, amounts, percentages, clock times and numbers from 10 up as digits. */
-export function formatNumbers(words: Word[]): Word[] {
+export function formatNumbers(spokenWords: Word[]): Word[] {
+  const words = replaceWordSpans(spokenWords, (index) =>
+    findCalendarReplacement(spokenWords, index),
+  );
   return replaceWordSpans(words, (index) => findNumberReplacement(words, index));
 }

@@ -42,3 +42,15 @@ test('keeps the capital of a name after a cut', async () => {
 test('does not repeat a lookahead word that was timed before the cut', async () => {
   expect(await joinAcrossCut(1_000, 'We will send it.', 'Send it.')).toBe('We will send it.');
 });
+
+test('keeps a word that is said again after a long pause', async () => {
+  const chunks = await Promise.all(
+    [0, 5_000].map((startMs) =>
+      recognizeChunk({ ranges: [{ startMs, endMs: startMs + 300 }] }, async () =>
+        createWords('Hello?'),
+      ),
+    ),
+  );
+
+  expect(joinWords(joinRecognizedChunks(chunks))).toBe('Hello? Hello?');
+});

@@ -5,7 +5,7 @@ import {
   type TimeRange,
 } from '../audio/time-range';
 import type { SpeechChunk } from './speech-chunker';
-import { getTrailingPunctuation, removeTrailingPunctuation, type Word } from './word';
+import { removeTrailingPunctuation, type Word } from './word';
 
 /** A range ends in a pause, so a word timed this close to its end belongs to the next range. */
 const WORD_TIME_TOLERANCE_MS = 100;
@@ -15,7 +15,8 @@ const MAX_EARLY_EMISSION_MS = 400;
 export interface RecognizedChunk {
   /** Timed from the start of the recording. */
   words: Word[];
-  lookaheadWords: Word[];
+  /** Absent when the chunk had no lookahead. */
+  lookaheadWords?: Word[];
   endMs: number;
 }
 
@@ -52,37 +53,44 @@ export async function recognizeChunk(
   const chunkWords = words.filter((word) => word.startMs < maxStartMs);
   return {
     words: chunkWords.map((word) => restoreWordTimes(word, ranges)),
-    lookaheadWords: words.slice(chunkWords.length),
+    lookaheadWords: lookaheadRange && words.slice(chunkWords.length),
     endMs: getEnclosingRange(ranges).endMs,
   };
 }
 
-function getLowerCaseSpelling(word: Word): string {
-  return removeTrailingPunctuation(word.text).toLowerCase();
+function getLowerCaseSpelling(words: Word[]): string {
+  return words.map((word) => removeTrailingPunctuation(word.text).toLowerCase()).join(' ');
+}
+
+/** Returns how many of the first `words` the previous chunk already emitted from its lookahead. */
+function countRepeatedWords(words: Word[], previousChunk: RecognizedChunk): number {
+  const lastStartMs = previousChunk.words.at(-1)?.startMs ?? -Infinity;
+  if (previousChunk.endMs - lastStartMs >= MAX_EARLY_EMISSION_MS) {
+    return 0;
+  }
+  const isRepeated = (wordCount: number) =>
+    getLowerCaseSpelling(previousChunk.words.slice(-wordCount)) ===
+    getLowerCaseSpelling(words.slice(0, wordCount));
+  return [3, 2, 1].find(isRepeated) ?? 0;
 }
 
 function getContinuationWords(words: Word[], previousChunk: RecognizedChunk): Word[] {
-  const [firstWord, ...otherWords] = words;
-  const previousWord = previousChunk.words.at(-1);
-  if (!firstWord || !previousWord) {
-    return words;
+  const [firstWord, ...otherWords] = words.slice(countRepeatedWords(words, previousChunk));
+  if (!firstWord) {
+    return [];
   }
-  const spelling = getLowerCaseSpelling(firstWord);
-  const wasEmittedEarly = previousChunk.endMs - previousWord.startMs < MAX_EARLY_EMISSION_MS;
-  if (wasEmittedEarly && getLowerCaseSpelling(previousWord) === spelling) {
-    return otherWords;
-  }
-  const isLowerCaseInContext =
-    removeTrailingPunctuation(previousChunk.lookaheadWords[0]?.text ?? '') === spelling;
-  return isLowerCaseInContext
-    ? [{ ...firstWord, text: spelling + getTrailingPunctuation(firstWord.text) }, ...otherWords]
-    : words;
+  const textInContext = removeTrailingPunctuation(previousChunk.lookaheadWords?.[0]?.text ?? '');
+  const isLowerCaseInContext = textInContext === getLowerCaseSpelling([firstWord]);
+  return [
+    isLowerCaseInContext ? { ...firstWord, text: firstWord.text.toLowerCase() } : firstWord,
+    ...otherWords,
+  ];
 }
 
 /** Joins consecutive chunks without repeating or capitalizing the word after each cut. */
 export function joinRecognizedChunks(chunks: RecognizedChunk[]): Word[] {
   return chunks.flatMap(({ words }, index) => {
     const previousChunk = chunks[index - 1];
-    return previousChunk ? getContinuationWords(words, previousChunk) : words;
+    return previousChunk?.lookaheadWords ? getContinuationWords(words, previousChunk) : words;
   });
 }

@@ -1,5 +1,12 @@
 import { getEnclosingRange, type TimeRange } from '../audio/time-range';
-import { isSentenceEnd, joinWords, splitWords, splitWordsByDuration, type Word } from './word';
+import {
+  capitalizeText,
+  isSentenceEnd,
+  joinWords,
+  splitWords,
+  splitWordsByDuration,
+  type Word,
+} from './word';
 
 /** A shorter sentence shares its segment with the speaker's next sentence. */
 const MIN_SENTENCE_WORD_COUNT = 6;
@@ -28,7 +35,7 @@ function capitalizeSentences(words: Word[]): Word[] {
     const startsSentence = !previousWord || isSentenceEnd(previousWord);
     // A word that has a capital of its own ("iPhone") keeps its spelling.
     return startsSentence && word.text === word.text.toLowerCase()
-      ? { ...word, text: word.text.charAt(0).toUpperCase() + word.text.slice(1) }
+      ? { ...word, text: capitalizeText(word.text) }
       : word;
   });
 }

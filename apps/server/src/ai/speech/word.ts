@@ -18,6 +18,10 @@ export function removeTrailingPunctuation(text: string): string {
   return text.replace(TRAILING_PUNCTUATION_PATTERN, '');
 }
 
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function isSentenceEnd(word: Word): boolean {
   return /[.?!]$/.test(word.text);
 }
