@@ -1,25 +1,27 @@
 import type { PropsWithChildren } from 'react';
 
+import type { ApiConnection } from '@/api/api-client';
 import { useAiEngine } from '@/api/use-ai-engine';
+import { useApiConnection } from '@/api/use-api-connection';
 import { showToast } from '@/components/toast-store';
 import { getOrCreate } from '@/platform/get-or-create';
 import { useServices } from '@/platform/services';
-import type { Recorder } from '@/recording/recorder';
 import { useRecorder } from '@/recording/use-recorder';
 import { useLibrary } from '@/storage/use-library';
 
 import { createLiveController, type LiveController } from './live-controller';
 import { LiveContext } from './use-live';
 
-/** A controller lives as long as its recorder, whose capture survives a remount of the app. */
-const controllersByRecorder = new WeakMap<Recorder, LiveController>();
+/** A controller lasts for one sign-in, because a capture survives a remount of the app. */
+const controllersByConnection = new WeakMap<ApiConnection, LiveController>();
 
 export function LiveProvider({ children }: PropsWithChildren) {
   const { pcmRecorder, networkMonitor } = useServices();
   const library = useLibrary();
   const recorder = useRecorder();
   const { openLiveSession } = useAiEngine();
-  const controller = getOrCreate(controllersByRecorder, recorder, () =>
+  const connection = useApiConnection();
+  const controller = getOrCreate(controllersByConnection, connection, () =>
     createLiveController({
       library,
       recorder,

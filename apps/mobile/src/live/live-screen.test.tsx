@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSignedInPhone, pressControl, renderApp } from '@/test/render-app';
+import { createSignedInPhone, enterText, pressControl, renderApp } from '@/test/render-app';
 
 import {
   FAKE_LIVE_SENTENCES,
@@ -110,4 +110,30 @@ test('a denied microphone shows the link to the settings', async () => {
   await pressControl('Start voice note');
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('uses the new token after the account signs in again', async () => {
+  const { services, session } = await createSignedInPhone();
+  const usedTokens: string[] = [];
+  const createAiEngine = jest.fn(({ token }) => ({
+    ...services.aiEngine,
+    openLiveSession(options) {
+      usedTokens.push(token);
+      return services.aiEngine.openLiveSession(options);
+    },
+  }));
+  renderApp({ ...services, createAiEngine }, '/live');
+  await screen.findByRole('button', { name: 'Start voice note' });
+  createAiEngine.mock.lastCall[0].onUnauthorized();
+  await enterText('E-mail', session.user.email);
+  await pressControl('Send code');
+  await screen.findByLabelText('6-digit code');
+  await enterText('6-digit code', services.accountServer.codesByEmail.get(session.user.email));
+
+  await startRecording('New voice note');
+  services.pcmRecorder.captureAudio(1_000);
+  await stopRecording();
+
+  expect(usedTokens).toHaveLength(1);
+  expect(usedTokens).not.toContain(session.token);
 });
