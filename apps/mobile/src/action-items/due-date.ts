@@ -1,4 +1,4 @@
-import { parseDate } from 'chrono-node';
+import { parse } from 'chrono-node/en';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -21,7 +21,7 @@ export function parseDueDate(text: string, now: Date): string | null {
   if (NUMERIC_DATE_PATTERN.test(text)) {
     throw new UserFacingError('Write the month as a word, like 12 March.');
   }
-  const date = parseDate(text, now, { forwardDate: true });
+  const date = parse(text, now, { forwardDate: true })[0]?.date();
   if (!date) {
     throw new UserFacingError('Enter a day like tomorrow, Friday or 12 March.');
   }
