@@ -24,7 +24,7 @@ const formSchema = z.object({
       return parseDueDate(text, new Date());
     } catch (error) {
       context.addIssue(getErrorMessage(error));
-      return z.NEVER;
+      return null;
     }
   }),
 });
