@@ -41,6 +41,10 @@ CREATE TABLE `capture_sources` (
 	`replaced_at` integer
 );
 --> statement-breakpoint
+CREATE TABLE `sample_captures` (
+	`file_path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `devices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`protocol` text NOT NULL,

@@ -10,3 +10,6 @@ export const captureSources = sqliteTable('capture_sources', {
   replacedAt: defineTimestampColumn(),
 });
 export type CaptureSource = typeof captureSources.$inferSelect;
+
+/** The files of voice samples that are being captured, in a directory that the recorder chose. */
+export const sampleCaptures = sqliteTable('sample_captures', { filePath: text().primaryKey() });
