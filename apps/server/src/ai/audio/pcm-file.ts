@@ -1,10 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { concatenateSamples, convertMsToSampleCount, decodePcm, PCM_BYTES_PER_SAMPLE } from './pcm';
 import { getDurationMs, type TimeRange } from './time-range';
+import { openUnlinkedFile } from './unlinked-file';
 
 /** Decoded audio on disk, which gives random access to a long recording in constant memory. */
 export interface PcmFile {
@@ -18,11 +14,8 @@ function convertMsToByteCount(durationMs: number): number {
   return convertMsToSampleCount(durationMs) * PCM_BYTES_PER_SAMPLE;
 }
 
-/** The file is unlinked while still empty, so no audio stays on disk if the process is killed. */
 export async function createTemporaryPcmFile(): Promise<PcmFile> {
-  const path = join(tmpdir(), `earmark-${randomUUID()}.pcm`);
-  const fileHandle = await open(path, 'ax+', 0o600);
-  await unlink(path);
+  const fileHandle = await openUnlinkedFile();
 
   async function readRange(range: TimeRange): Promise<Float32Array> {
     const bytes = Buffer.alloc(convertMsToByteCount(getDurationMs(range)));

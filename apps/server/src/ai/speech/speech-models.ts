@@ -33,6 +33,8 @@ export async function loadSpeechModels(
     workerData: getSpeakerModelPath(modelDirectory),
     minThreads: embeddingThreadCount,
     maxThreads: embeddingThreadCount,
+    // By default an idle thread blocks its event loop, where native streams are finalized.
+    atomics: 'disabled',
   });
   const getRecognizer = await loadRecognizers(modelDirectory);
   const limitToCores = pLimit(coreCount);
