@@ -7,12 +7,12 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createUniqueEmail } from '../../../../dev/server/sign-in';
+import { createStandInSpeechEngine } from '../../../../dev/server/stand-in-speech';
 import { jobs, rateLimitCounters, sessions, verificationCodes } from '../database/schema';
 import { advanceDatabaseTime } from '../test/advance-time';
 import { createTusClient, submitJob, waitForJobStatus } from '../test/audio-requests';
 import { startTestServer, type TestServer } from '../test/test-server';
 import { startTestWorker } from '../test/test-worker';
-import { createStandInSpeechEngine } from '../../../../dev/server/stand-in-speech';
 import { getUploadFileName } from '../uploads/upload-files';
 import { deleteExpiredData } from './clean-up';
 
@@ -92,6 +92,16 @@ test('keeps the audio of a job that is still queued', async () => {
   await cleanUpAfter('2 days');
 
   expect(await hasUserFiles(account.user.id)).toBe(true);
+});
+
+test('erases the audio of a job whose worker died just after finishing it', async () => {
+  const account = await testServer.signIn();
+  await submitJob(account);
+  await testServer.database.update(jobs).set({ status: 'done', finishedAt: new Date() });
+
+  await deleteExpiredData(testServer);
+
+  expect(await hasUserFiles(account.user.id)).toBe(false);
 });
 
 const ORPHAN_FILE_NAME = getUploadFileName({ id: randomUUID(), userId: randomUUID() });

@@ -1,4 +1,4 @@
-import { lte, sql } from 'drizzle-orm';
+import { inArray, lte, notInArray, sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 
 import type { Database } from '../database/connection';
@@ -9,6 +9,11 @@ import { addQueueEntry } from './queues';
 
 const HEARTBEAT_INTERVAL_MS = 2_000;
 const HEARTBEAT_TIMEOUT_SEC = 12;
+
+interface WorkerActivity {
+  workerPoolIds: string[];
+  runningEntryIds: string[];
+}
 
 async function saveHeartbeats(database: Database, workerPoolIds: string[]): Promise<void> {
   const expiresAt = getDatabaseTime(HEARTBEAT_TIMEOUT_SEC);
@@ -41,21 +46,35 @@ async function requeueAbandonedJobs(transaction: Database): Promise<void> {
   }
 }
 
-/** Reports this process's worker pools as alive, and requeues the jobs of silent pools. */
+/** A connection that drops while a live pool takes an entry leaves it locked but never run. */
+async function requeueUndeliveredJobs(database: Database, activity: WorkerActivity): Promise<void> {
+  const { rows } = await database.execute<{ key: string }>(sql`
+    select key from graphile_worker.jobs
+    where key is not null
+      and locked_at <= ${getDatabaseTime(-HEARTBEAT_TIMEOUT_SEC)}
+      and ${inArray(sql`locked_by`, activity.workerPoolIds)}
+      and ${notInArray(sql`id`, activity.runningEntryIds)}`);
+  for (const { key: jobId } of rows) {
+    await addQueueEntry(database, { jobId, queueName: 'retry' });
+  }
+}
+
+/** Reports this process's worker pools as alive, and requeues the locked jobs that no pool runs. */
 export function startHeartbeat(
   database: Database,
-  workerPoolIds: string[],
   logger: Logger,
+  getActivity: () => WorkerActivity,
 ): PeriodicTask {
   let consecutiveSuccessCount = 0;
   return startPeriodicTask({
     intervalMs: HEARTBEAT_INTERVAL_MS,
     async run() {
-      await saveHeartbeats(database, workerPoolIds);
+      await saveHeartbeats(database, getActivity().workerPoolIds);
       consecutiveSuccessCount += 1;
       // A database outage expires every heartbeat; live workers get two intervals to renew theirs.
       if (consecutiveSuccessCount > 2) {
         await database.transaction(requeueAbandonedJobs);
+        await requeueUndeliveredJobs(database, getActivity());
       }
     },
     onError(error) {

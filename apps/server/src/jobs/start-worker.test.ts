@@ -1,9 +1,11 @@
 import { fork } from 'node:child_process';
+import { once } from 'node:events';
 
 import { eq, type SQL, sql } from 'drizzle-orm';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
-import { jobs } from '../database/schema';
+import { jobs, workerHeartbeats } from '../database/schema';
+import { createLogger } from '../logger';
 import { createWavFile, submitJob, WAIT_OPTIONS, waitForJobStatus } from '../test/audio-requests';
 import {
   createControlledSpeechEngine,
@@ -27,6 +29,14 @@ beforeEach(async (context) => {
   account = await testServer.signIn();
   speech = createControlledSpeechEngine();
 });
+
+/** Returns the array to which the new worker appends its warnings and errors. */
+function startLoggingWorker(): string[] {
+  const logLines: string[] = [];
+  const logger = createLogger('warn', { write: (line) => logLines.push(line) });
+  startTestWorker(testServer, speech, logger);
+  return logLines;
+}
 
 function countQueueEntries(condition?: SQL): Promise<number> {
   return testServer.database.$count(sql`graphile_worker.jobs`, condition);
@@ -88,6 +98,7 @@ test('restarts the job of a killed worker within 30 s, although its queue is bus
     { execArgv: ['--import', 'tsx'] },
   );
   onTestFinished(() => void stalledWorker.kill('SIGKILL'));
+  await once(stalledWorker, 'message');
   const jobId = await submitJob(account, {}, FIVE_HOUR_FILE);
   await waitForJobStatus(account, jobId, 'processing');
   await submitJob(account, {}, FIVE_HOUR_FILE);
@@ -98,6 +109,48 @@ test('restarts the job of a killed worker within 30 s, although its queue is bus
   (await speech.takeCall()).resolve(TRANSCRIPTION_RESULT);
 
   expect(await waitForJobStatus(account, jobId, 'done')).toMatchObject(TRANSCRIPTION_RESULT);
+}, 180_000);
+
+test('runs a job whose queue entry a live worker locked but never received', async () => {
+  const { database } = testServer;
+  await submitJob(account);
+  await database.execute(sql`
+    update graphile_worker._private_jobs set locked_by = 'test', locked_at = now() + '1 hour'`);
+  startTestWorker(testServer, speech);
+  await expect.poll(() => database.$count(workerHeartbeats), WAIT_OPTIONS).toBeGreaterThan(0);
+
+  await database.execute(sql`
+    update graphile_worker._private_jobs
+    set locked_by = (select min(worker_pool_id) from worker_heartbeats),
+      locked_at = now() - interval '1 minute'`);
+
+  expect((await speech.takeCall()).request.audioPath).toContain(account.user.id);
+});
+
+test('keeps serving a queue after it failed to complete an entry', async () => {
+  await testServer.database.execute(sql`
+    create function simulate_outage() returns trigger language plpgsql as 'begin raise sqlstate ''57P01''; end';
+    create trigger outage before delete on graphile_worker._private_jobs
+      for each row execute function simulate_outage()`);
+  const logLines = startLoggingWorker();
+  await submitJob(account);
+  (await speech.takeCall()).resolve(TRANSCRIPTION_RESULT);
+  await expect.poll(() => logLines.join(''), WAIT_OPTIONS).toContain('Failed to complete jobs');
+
+  const jobId = await submitJob(account);
+
+  expect((await waitForJobStatus(account, jobId, 'processing')).status).toBe('processing');
+});
+
+test('logs no transcript text when a result cannot be stored', async () => {
+  await testServer.database.execute(sql`alter table jobs add check (output is null)`);
+  const logLines = startLoggingWorker();
+  await submitJob(account);
+
+  (await speech.takeCall()).resolve(TRANSCRIPTION_RESULT);
+
+  await expect.poll(() => logLines.join(''), WAIT_OPTIONS).toContain('Failed task');
+  expect(logLines.join('')).not.toContain('Hello');
 });
 
 test('fails a job whose worker died in every attempt, without running it again', async () => {

@@ -1,4 +1,4 @@
-import { Logger as QueueLogger, runTaskList } from 'graphile-worker';
+import type { JobHelpers } from 'graphile-worker';
 import pLimit from 'p-limit';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -8,11 +8,10 @@ import { deleteExpiredData } from './clean-up';
 import type { JobResources } from './compute-output';
 import { startHeartbeat } from './heartbeat';
 import { startPeriodicTask } from './periodic-task';
+import { startQueueConsumer } from './queue-consumer';
 import { QUEUE_CONCURRENCY } from './queues';
 import { runJob } from './run-job';
 
-/** New entries are announced by NOTIFY; polling finds delayed and unlocked ones. */
-const QUEUE_POLL_INTERVAL_MS = 1_000;
 const CLEAN_UP_INTERVAL_MS = 10 * 60_000;
 
 const queuePayloadSchema = z.object({ jobId: z.uuid() });
@@ -27,12 +26,6 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
-function createQueueLogger(logger: Logger): QueueLogger {
-  return new QueueLogger(() => (level: string, message) => {
-    logger[level === 'error' || level === 'warning' ? 'warn' : 'debug'](message);
-  });
-}
-
 /** Starts running queued jobs and the scheduled clean-up. Any number of workers can share both. */
 export function startWorker({ pool, logger, ...resources }: WorkerDependencies): Worker {
   const shutdownController = new AbortController();
@@ -41,28 +34,30 @@ export function startWorker({ pool, logger, ...resources }: WorkerDependencies):
     shutdownSignal: shutdownController.signal,
     runSerially: pLimit(1),
   };
+  const runningEntryIds = new Set<string>();
 
-  async function runQueueEntry(payload: unknown): Promise<void> {
+  async function runEntry(payload: unknown, { job: entry }: JobHelpers): Promise<void> {
     const { jobId } = queuePayloadSchema.parse(payload);
-    await runJob({ ...context, logger: logger.child({ jobId }) }, jobId);
+    const jobLogger = logger.child({ jobId });
+    runningEntryIds.add(entry.id);
+    try {
+      await runJob({ ...context, logger: jobLogger }, jobId);
+    } catch (error) {
+      jobLogger.error({ err: error }, 'Queue entry failed');
+      // graphile-worker logs and stores the message, and that of a failed query quotes the transcript.
+      throw new Error(`The queue entry of job ${jobId} failed`, { cause: error });
+    } finally {
+      runningEntryIds.delete(entry.id);
+    }
   }
 
-  const workerPools = Object.entries(QUEUE_CONCURRENCY).map(([queueName, concurrency]) =>
-    runTaskList(
-      {
-        concurrency,
-        pollInterval: QUEUE_POLL_INTERVAL_MS,
-        noHandleSignals: true,
-        logger: createQueueLogger(logger),
-        // Only batched completions are retried; an unbatched one fails during a database outage.
-        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-      },
-      { [queueName]: runQueueEntry },
-      pool,
-    ),
+  const consumers = Object.entries(QUEUE_CONCURRENCY).map(([queueName, concurrency]) =>
+    startQueueConsumer({ queueName, concurrency, runEntry, pool, logger }),
   );
-  const workerPoolIds = workerPools.map((workerPool) => workerPool.id);
-  const heartbeat = startHeartbeat(resources.database, workerPoolIds, logger);
+  const heartbeat = startHeartbeat(resources.database, logger, () => ({
+    workerPoolIds: consumers.map((consumer) => consumer.getWorkerPoolId()),
+    runningEntryIds: [...runningEntryIds],
+  }));
   const cleanUp = startPeriodicTask({
     intervalMs: CLEAN_UP_INTERVAL_MS,
     run: () => deleteExpiredData(resources),
@@ -72,7 +67,7 @@ export function startWorker({ pool, logger, ...resources }: WorkerDependencies):
   return {
     async stop() {
       shutdownController.abort();
-      await Promise.all(workerPools.map(async (workerPool) => workerPool.gracefulShutdown()));
+      await Promise.all(consumers.map((consumer) => consumer.stop()));
       await Promise.all([heartbeat.stop(), cleanUp.stop()]);
     },
   };

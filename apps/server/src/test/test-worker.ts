@@ -8,8 +8,11 @@ import { createLogger } from '../logger';
 import type { TestServer } from './test-server';
 
 /** Starts a further worker on the database of `testServer`. It stops when the test ends. */
-export function startTestWorker(testServer: TestServer, speech: SpeechEngine): Worker {
-  const logger = createLogger('silent');
+export function startTestWorker(
+  testServer: TestServer,
+  speech: SpeechEngine,
+  logger = createLogger('silent'),
+): Worker {
   const { pool, database } = connectDatabase(testServer.databaseUrl, logger);
   const engines = { speech, text: createBuiltInTextEngine({ warmThreadCount: 0 }) };
   const { uploadDirectory } = testServer;

@@ -17,3 +17,4 @@ startWorker({
     text: createBuiltInTextEngine({ warmThreadCount: 0 }),
   },
 });
+process.send?.('started');
