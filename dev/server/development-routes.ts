@@ -1,5 +1,6 @@
 import { codeRequestSchema } from '@earmark/contract/account';
 import { createNotFoundError } from '@earmark/server/http/api-error';
+import { parseRequestInput } from '@earmark/server/http/validation';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 
@@ -20,7 +21,8 @@ export async function registerDevelopmentRoutes(
   });
 
   server.get('/dev/inbox', (request) => {
-    const code = findLatestCode(inbox.messages, codeRequestSchema.parse(request.query).email);
+    const { email } = parseRequestInput(codeRequestSchema, request.query);
+    const code = findLatestCode(inbox.messages, email);
     if (code === undefined || !LOOPBACK_ADDRESS_PATTERN.test(request.socket.remoteAddress ?? '')) {
       throw createNotFoundError();
     }

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import type { InjectOptions } from 'fastify';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
+import { z } from 'zod';
 
 import { createLogger } from './logger';
 import {
@@ -30,6 +31,7 @@ beforeAll(async () => {
       server.get('/failure', () => {
         throw new Error('Internal detail');
       });
+      server.get('/invalid-result', () => z.string().parse(1));
       server.addHook('onRoute', ({ method, url }) => {
         routes.push(
           ...[method].flat().map((name) => ({ method: name as InjectOptions['method'], url })),
@@ -151,6 +153,16 @@ describe('errors', () => {
     const { token } = await testServer.signIn();
 
     expect((await postJsonText('/auth/logout', '', token)).statusCode).toBe(204);
+  });
+
+  test('a JSON body sent as plain text gets advice on the Content-Type', async () => {
+    const response = await fetch(`${testServer.url}/auth/code`, { method: 'POST', body: '{}' });
+
+    expect((await response.json()).error.message).toContain('Content-Type: application/json');
+  });
+
+  test('an invalid internal result is not blamed on the request', async () => {
+    expectApiError(await account.request('GET', '/invalid-result'), 500, 'internal_error');
   });
 
   test('the details of an unexpected error reach only the log', async () => {

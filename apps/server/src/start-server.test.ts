@@ -8,7 +8,7 @@ import { type MailInbox, startMailInbox } from '../../../dev/server/mail-inbox';
 import { createUniqueEmail } from '../../../dev/server/sign-in';
 import { cloneTemplateDatabase } from '../../../dev/server/template-database';
 import { advanceDatabaseTime } from './test/advance-time';
-import { submitJob, waitForJobStatus } from './test/audio-requests';
+import { submitJob, WAIT_OPTIONS, waitForJobStatus } from './test/audio-requests';
 import {
   createControlledSpeechEngine,
   TRANSCRIPTION_RESULT,
@@ -40,7 +40,9 @@ describe('with PostgreSQL down', () => {
     await proxy.restart();
 
     expectApiError(response, 503, 'service_unavailable');
-    await expect.poll(async () => (await account.request('GET', path)).statusCode).toBe(200);
+    await expect
+      .poll(async () => (await account.request('GET', path)).statusCode, WAIT_OPTIONS)
+      .toBe(200);
   });
 
   test('the worker keeps a result until it can be stored', async () => {

@@ -4,13 +4,15 @@ import { MAX_EMAIL_LENGTH, MAX_NICKNAME_LENGTH, SIGN_IN_CODE_LENGTH } from './li
 import { createNameSchema } from './text-fields';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.';
+/** zod's own pattern refuses `r&d@example.com` and Punycode top-level domains. */
+const EMAIL_PATTERN = /^[\w&'+=-]+(\.[\w&'+=-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
 
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE)
-  .check(z.email(INVALID_EMAIL_MESSAGE));
+  .check(z.email({ pattern: EMAIL_PATTERN, error: INVALID_EMAIL_MESSAGE }));
 
 export const nicknameSchema = createNameSchema('Enter a nickname.', MAX_NICKNAME_LENGTH);
 

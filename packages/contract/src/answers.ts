@@ -15,8 +15,8 @@ export const askRequestSchema = z.object({
 export type AskRequest = z.infer<typeof askRequestSchema>;
 
 const answerReferenceSchema = z.object({
-  recordingId: z.uuid(),
-  segmentId: z.uuid(),
+  recordingId: z.guid(),
+  segmentId: z.guid(),
   startMs: z.int().nonnegative(),
 });
 

@@ -18,6 +18,7 @@ export type ApiErrorCode =
   | 'unsupported_audio'
   | 'audio_too_long'
   | 'upload_incomplete'
+  | 'upload_offset_conflict'
   | 'quota_exceeded'
   | 'job_failed'
   | 'invalid_sample_duration'

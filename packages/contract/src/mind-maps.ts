@@ -7,11 +7,11 @@ export const mindMapRequestSchema = sourceTranscriptSchema.extend({ title: recor
 export type MindMapRequest = z.infer<typeof mindMapRequestSchema>;
 
 const generatedNodeSchema = z.object({
-  id: z.uuid(),
-  parentId: z.uuid().nullable(),
+  id: z.guid(),
+  parentId: z.guid().nullable(),
   label: z.string(),
   order: z.int().nonnegative(),
-  segmentId: z.uuid().optional(),
+  segmentId: z.guid().optional(),
 });
 
 export const mindMapResponseSchema = z.object({ nodes: z.array(generatedNodeSchema) });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const outlineResponseSchema = z.object({
   suggestedTitle: z.string().nullable(),
   chapters: z.array(
-    z.object({ title: z.string(), segmentId: z.uuid(), startMs: z.int().nonnegative() }),
+    z.object({ title: z.string(), segmentId: z.guid(), startMs: z.int().nonnegative() }),
   ),
 });
 export type OutlineResponse = z.infer<typeof outlineResponseSchema>;

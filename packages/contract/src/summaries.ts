@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_BOOKMARK_COUNT } from './limits';
-import { sourceTranscriptSchema } from './segments';
+import { sourceTranscriptSchema, timeMsSchema } from './segments';
 
 export const SUMMARY_TEMPLATES = [
   'meeting',
@@ -16,13 +16,16 @@ export type SummaryTemplate = (typeof SUMMARY_TEMPLATES)[number];
 export const summaryRequestSchema = sourceTranscriptSchema.extend({
   template: z.enum(SUMMARY_TEMPLATES),
   /** Carries the user's UTC offset, so that "tomorrow" resolves in the user's calendar. */
-  recordedAt: z.iso.datetime({ offset: true }).optional(),
-  bookmarkTimesMs: z.array(z.int().nonnegative()).max(MAX_BOOKMARK_COUNT).optional(),
+  recordedAt: z.iso
+    .datetime({ offset: true })
+    .regex(/^[12]/, 'must be in the years 1000 to 2999')
+    .optional(),
+  bookmarkTimesMs: z.array(timeMsSchema).max(MAX_BOOKMARK_COUNT).optional(),
 });
 export type SummaryRequest = z.infer<typeof summaryRequestSchema>;
 
 /** One list item of a summary's `body`, unescaped, with the segments that it came from. */
-const lineReferenceSchema = z.object({ text: z.string(), segmentIds: z.array(z.uuid()) });
+const lineReferenceSchema = z.object({ text: z.string(), segmentIds: z.array(z.guid()) });
 export type LineReference = z.infer<typeof lineReferenceSchema>;
 
 const generatedActionItemSchema = lineReferenceSchema.extend({

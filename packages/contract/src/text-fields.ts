@@ -11,7 +11,7 @@ export function normalizeSingleLine(text: string): string {
 /** Returns the schema of a required single-line field. Its messages are shown to users. */
 export function createNameSchema(emptyMessage: string, maxLength: number) {
   return z
-    .string()
+    .string(emptyMessage)
     .overwrite(normalizeSingleLine)
     .min(1, emptyMessage)
     .max(maxLength, `Use ${maxLength} characters or fewer.`);

@@ -6,21 +6,24 @@ import { vocabularyTermsSchema } from './vocabulary';
 
 /** The fields of `POST /transcripts`. A multipart request sends `vocabularyTerms` as JSON text. */
 export const transcriptFieldsSchema = z.object({
-  recordingId: z.uuid(),
+  recordingId: z.guid(),
   language: languageSchema,
   vocabularyTerms: vocabularyTermsSchema.default([]),
 });
 export type TranscriptFields = z.infer<typeof transcriptFieldsSchema>;
 
 export const uploadedTranscriptRequestSchema = transcriptFieldsSchema.extend({
-  uploadId: z.string().regex(/^[\w-]{1,64}$/),
+  uploadId: z
+    .string('must be the last path segment of the upload URL')
+    .toLowerCase()
+    .regex(/^[\w-]{1,64}$/),
 });
 
 const transcribedSegmentSchema = z.object({
   startMs: z.int().nonnegative(),
   endMs: z.int().nonnegative(),
   speakerLabel: z.string(),
-  voiceprintId: z.uuid().nullable(),
+  voiceprintId: z.guid().nullable(),
   text: z.string(),
 });
 export type TranscribedSegment = z.infer<typeof transcribedSegmentSchema>;

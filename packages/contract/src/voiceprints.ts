@@ -7,12 +7,12 @@ export const speakerNameSchema = createNameSchema('Enter a name.', MAX_SPEAKER_N
 
 /** The fields of `POST /voiceprints`. A client-chosen `id` makes a repeated request idempotent. */
 export const voiceprintFieldsSchema = z.object({
-  id: z.uuid().optional(),
+  id: z.guid().optional(),
   name: speakerNameSchema,
 });
 
 export const enrolledVoiceprintSchema = z.object({
-  id: z.uuid(),
+  id: z.guid(),
   name: z.string(),
   sampleSec: z.number(),
   createdAt: z.iso.datetime(),

@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 
+import { sql } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { createUniqueEmail } from '../../../../dev/server/sign-in';
@@ -7,6 +8,7 @@ import {
   createTusClient,
   postVoiceprint,
   submitJob,
+  WAIT_OPTIONS,
   waitForJobStatus,
 } from '../test/audio-requests';
 import {
@@ -82,7 +84,7 @@ test('stops a running transcription', async () => {
 
   await account.request('POST', '/me/deletion');
 
-  await expect.poll(() => runningCall.signal.aborted, { timeout: 5_000 }).toBe(true);
+  await expect.poll(() => runningCall.signal.aborted, WAIT_OPTIONS).toBe(true);
 });
 
 test('answers account_deleted when the request is repeated after a lost reply', async () => {
@@ -99,4 +101,16 @@ test('does not accept an old token for a new account with the same address', asy
   await testServer.signIn(account.user.email);
 
   expectApiError(await account.request('GET', '/me'), 401, 'account_deleted');
+});
+
+test('answers account_deleted to a request that was under way', async () => {
+  const account = await testServer.signIn();
+  // Deletes the account while the code is being mailed, after the request has checked the user.
+  await testServer.database.execute(sql`
+    create function delete_users() returns trigger language plpgsql as 'begin delete from users; return null; end';
+    create trigger deletion after insert on rate_limit_counters execute function delete_users()`);
+
+  const response = await account.request('POST', '/me/email/code', { email: createUniqueEmail() });
+
+  expectApiError(response, 401, 'account_deleted');
 });

@@ -5,12 +5,12 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../database/connection';
 import { isUniqueViolation } from '../database/errors';
 import { users } from '../database/schema';
-import { ApiError } from '../http/api-error';
+import { ApiError, createAccountDeletedError } from '../http/api-error';
 
 /** Returns the user in `rows`; throws `account_deleted` if there is none. */
 function convertToUser([row]: (typeof users.$inferSelect)[]): User {
   if (!row) {
-    throw new ApiError('account_deleted', 'This account has been deleted.');
+    throw createAccountDeletedError();
   }
   // Deletion is immediate, so an existing account has no pending request.
   return { ...row, createdAt: row.createdAt.toISOString(), deletionRequestedAt: null };

@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
+const FOREIGN_KEY_VIOLATION_STATE = '23503';
 const UNIQUE_VIOLATION_STATE = '23505';
 /** The SQLSTATE classes connection exception, insufficient resources and operator intervention. */
 const UNAVAILABLE_STATE_PATTERN = /^(08|53|57)/;
@@ -14,9 +15,17 @@ function getDriverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-export function isUniqueViolation(error: unknown): boolean {
+function getSqlState(error: unknown): string | undefined {
   const driverError = getDriverError(error);
-  return driverError instanceof DatabaseError && driverError.code === UNIQUE_VIOLATION_STATE;
+  return driverError instanceof DatabaseError ? driverError.code : undefined;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return getSqlState(error) === FOREIGN_KEY_VIOLATION_STATE;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return getSqlState(error) === UNIQUE_VIOLATION_STATE;
 }
 
 /** Returns whether `error` means that PostgreSQL is unreachable, so a later retry can succeed. */

@@ -13,6 +13,7 @@ const STATUS_CODES: Record<ApiErrorCode, number> = {
   not_found: 404,
   email_in_use: 409,
   upload_incomplete: 409,
+  upload_offset_conflict: 409,
   voiceprint_limit_reached: 409,
   payload_too_large: 413,
   audio_too_long: 413,
@@ -47,6 +48,10 @@ export class ApiError extends Error {
 
 export function createNotFoundError(): ApiError {
   return new ApiError('not_found', 'This item does not exist on the server.');
+}
+
+export function createAccountDeletedError(): ApiError {
+  return new ApiError('account_deleted', 'This account has been deleted.');
 }
 
 export function createInternalError(): ApiError {

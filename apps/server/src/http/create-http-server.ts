@@ -34,6 +34,14 @@ async function ignoreContentTypeWithoutBody({ headers }: FastifyRequest): Promis
   }
 }
 
+/** Many JSON serializers write an absent optional field as null. No request field is nullable. */
+async function omitNullFields(request: FastifyRequest): Promise<void> {
+  const { body } = request;
+  if (typeof body === 'object' && body !== null && !Array.isArray(body)) {
+    request.body = Object.fromEntries(Object.entries(body).filter(([, value]) => value !== null));
+  }
+}
+
 /** Closing ends only the connections that are idle at that moment; others would stay alive. */
 function closeConnectionsAfterShutdown(server: FastifyInstance): void {
   server.addHook('onResponse', async () => {
@@ -65,6 +73,7 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
   server.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  server.addHook('preValidation', omitNullFields);
   closeConnectionsAfterShutdown(server);
 
   await server.register(helmet);

@@ -1,15 +1,16 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ZodError } from 'zod';
 
 import { AudioRejectedError } from '../ai/speech/speech-engine';
-import { isDatabaseUnavailableError } from '../database/errors';
-import { ApiError, createInternalError, createNotFoundError } from './api-error';
+import { isDatabaseUnavailableError, isForeignKeyViolation } from '../database/errors';
+import {
+  ApiError,
+  createAccountDeletedError,
+  createInternalError,
+  createNotFoundError,
+} from './api-error';
+import { createValidationError } from './validation';
 
 const UNAVAILABLE_RETRY_AFTER_SEC = 5;
-
-function createValidationError(fieldPath: string, message = 'Invalid input'): ApiError {
-  return new ApiError('invalid_request', fieldPath ? `${fieldPath}: ${message}` : message);
-}
 
 function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) {
@@ -18,19 +19,22 @@ function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof AudioRejectedError) {
     return new ApiError(error.code, error.message);
   }
-  if (error instanceof ZodError) {
-    const [issue] = error.issues;
-    return createValidationError(issue?.path.join('/') ?? '', issue?.message);
+  // Every foreign key refers to a user, whose account was therefore deleted during this request.
+  if (isForeignKeyViolation(error)) {
+    return createAccountDeletedError();
   }
   if (error.validationContext === 'params') {
     return createNotFoundError();
   }
   if (error.validation) {
     const [issue] = error.validation;
-    return createValidationError(issue?.instancePath.slice(1) ?? '', issue?.message);
+    return createValidationError(issue?.instancePath.slice(1), issue?.message);
   }
   if (error.statusCode === 413) {
     return new ApiError('payload_too_large', 'This request is too large for the server.');
+  }
+  if (error.statusCode === 415) {
+    return createValidationError('content-type', 'not supported by this endpoint; see /docs');
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError('invalid_request', error.message);

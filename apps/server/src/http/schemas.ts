@@ -1,5 +1,5 @@
 import { z } from 'zod';
 
-export const idParamsSchema = z.object({ id: z.uuid() });
+export const idParamsSchema = z.object({ id: z.guid() });
 
 export const NO_CONTENT_RESPONSE = { 204: z.undefined().describe('No content') };

@@ -13,6 +13,7 @@ import { createStandInLiveEngine } from '../../../../dev/server/stand-in-live-en
 import type { LiveEngine } from '../ai/live/live-engine';
 import { getRequestToken } from '../auth/authenticate';
 import { ApiError } from '../http/api-error';
+import { WAIT_OPTIONS } from '../test/audio-requests';
 import { createRouteServer } from '../test/route-server';
 import { liveRoutes } from './routes';
 import { IDLE_TIMEOUT_MS } from './serve-live-socket';
@@ -118,7 +119,7 @@ describe('a stream', () => {
 
     client.socket.terminate();
 
-    await vi.waitFor(() => expect(stream.close).toHaveBeenCalled());
+    await vi.waitFor(() => expect(stream.close).toHaveBeenCalled(), WAIT_OPTIONS);
   });
 });
 

@@ -72,10 +72,10 @@ export function waitForJobStatus(
 export function createTusClient({ url }: TestServer, { token }: TestAccount) {
   const headers = { authorization: `Bearer ${token}`, 'tus-resumable': '1.0.0' };
 
-  function postUpload(sizeBytes: number) {
+  function postUpload(sizeBytes: number, extraHeaders: Record<string, string> = {}) {
     return fetch(`${url}/uploads`, {
       method: 'POST',
-      headers: { ...headers, 'upload-length': String(sizeBytes) },
+      headers: { ...headers, 'upload-length': String(sizeBytes), ...extraHeaders },
     });
   }
 

@@ -55,6 +55,14 @@ test('accepts the fields after the file', async () => {
   expect((await account.request('POST', '/transcripts', form)).statusCode).toBe(202);
 });
 
+test.each<Record<string, string>>([
+  { language: 'en-US' },
+  { vocabularyTerms: '' },
+  { recordingId: 'AAAAAAAA-1111-1111-1111-111111111111' },
+])('accepts the form field %j', async (fields) => {
+  expect((await postTranscript(account, fields)).statusCode).toBe(202);
+});
+
 test('keeps one job and one file for concurrent requests about one recording', async () => {
   const recordingId = randomUUID();
 
@@ -92,6 +100,14 @@ test('refuses a form without the audio file', async () => {
   form.delete('audio');
 
   expectApiError(await account.request('POST', '/transcripts', form), 400, 'invalid_request');
+});
+
+test('refuses a form with two files, and keeps neither', async () => {
+  const form = createAudioForm({ recordingId: randomUUID(), language: 'en' });
+  form.append('audio', new Blob([createWavFile()]), 'second.wav');
+
+  expectApiError(await account.request('POST', '/transcripts', form), 400, 'invalid_request');
+  expect(await countUserFiles()).toBe(0);
 });
 
 test('refuses a form that is cut off anywhere, and keeps no file', async () => {

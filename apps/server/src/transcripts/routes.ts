@@ -9,6 +9,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { ApiError, createNotFoundError } from '../http/api-error';
+import { parseRequestInput } from '../http/validation';
 import { receiveMultipartAudio } from '../uploads/multipart-audio';
 import { deleteUploadFiles } from '../uploads/upload-files';
 import {
@@ -59,7 +60,7 @@ async function submitForm(
     uploadDirectory,
     maxSizeBytes: MAX_UPLOAD_SIZE_BYTES,
     parseFields: (form) =>
-      transcriptFieldsSchema.parse({
+      parseRequestInput(transcriptFieldsSchema, {
         ...form,
         vocabularyTerms: parseVocabularyField(form.vocabularyTerms),
       }),
@@ -85,7 +86,7 @@ function submitUpload(
   request: FastifyRequest,
   { languages, ...store }: TranscriptRouteOptions,
 ): Promise<AcceptedJob> {
-  const { uploadId, ...fields } = uploadedTranscriptRequestSchema.parse(request.body);
+  const { uploadId, ...fields } = parseRequestInput(uploadedTranscriptRequestSchema, request.body);
   assertLanguageSupported(languages, fields.language);
   if (!z.uuid().safeParse(uploadId).success) {
     throw createNotFoundError();

@@ -49,8 +49,13 @@ async function probeUpload(store: UploadStore, key: UploadKey): Promise<number> 
   if (stats.size < sizeBytes) {
     throw new ApiError('upload_incomplete', 'The recording has not finished uploading.');
   }
-  const { durationSec } = await limitProbes(probeAudioFile, audioPath);
-  return durationSec;
+  try {
+    const { durationSec } = await limitProbes(probeAudioFile, audioPath);
+    return durationSec;
+  } finally {
+    // Throws `not_found`, whatever the probe reported, if the upload was deleted meanwhile.
+    await touchUpload(store.database, key);
+  }
 }
 
 async function createJob(

@@ -31,7 +31,8 @@ async function readParts(request: FastifyRequest, audioPath: string, maxSizeByte
   };
   for await (const part of request.parts({ limits })) {
     if (part.type === 'field') {
-      fields[part.fieldname] = part.value;
+      // A form sends an optional field that was left empty as ''.
+      fields[part.fieldname] = part.value === '' ? undefined : part.value;
     } else if (part.fieldname === AUDIO_FIELD_NAME) {
       const output = createWriteStream(audioPath);
       await pipeline(part.file, output);
@@ -49,8 +50,11 @@ async function readParts(request: FastifyRequest, audioPath: string, maxSizeByte
   return { fields, sizeBytes };
 }
 
-/** The multipart parser reports a malformed or interrupted body with a plain `Error`. */
 function rethrowFormError(error: unknown): never {
+  if (error instanceof Error && 'code' in error && error.code === 'FST_FILES_LIMIT') {
+    throw new ApiError('invalid_request', 'The form must hold only one file.', { cause: error });
+  }
+  // The multipart parser reports a malformed or interrupted body with a plain `Error`.
   if (error instanceof Error && !('statusCode' in error) && !('syscall' in error)) {
     const message = `The multipart body is malformed or incomplete: ${error.message}`;
     throw new ApiError('invalid_request', message, { cause: error });

@@ -2,10 +2,12 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import { request as createHttpRequest } from 'node:http';
+import { basename } from 'node:path';
 
 import { MAX_UPLOAD_SIZE_BYTES } from '@earmark/contract/limits';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
+import { probeAudioFile } from '../ai/audio/probe-audio-file';
 import {
   createTusClient,
   createWavFile,
@@ -15,6 +17,8 @@ import {
 import { expectApiError } from '../test/expect-error';
 import { startTestServer, type TestAccount, type TestServer } from '../test/test-server';
 import { getUploadPath } from './upload-files';
+
+vi.mock('../ai/audio/probe-audio-file', { spy: true });
 
 let testServer: TestServer;
 let account: TestAccount;
@@ -88,7 +92,54 @@ test('answers 409 with the API error body for a wrong offset', async () => {
   const response = await tusClient.appendBytes(uploadId, 10, Buffer.alloc(10));
 
   expect(response.status).toBe(409);
-  expect(await response.json()).toMatchObject({ error: { code: 'invalid_request' } });
+  expect(response.headers.get('content-type')).toContain('application/json');
+  expect(await response.json()).toMatchObject({ error: { code: 'upload_offset_conflict' } });
+});
+
+test.each([{ 'content-type': 'text/plain' }, { 'upload-offset': '0.5' }])(
+  'answers the chunk header %j with the API error body',
+  async (invalidHeader) => {
+    const url = `${testServer.url}/uploads/${await tusClient.createUpload(100)}`;
+    const headers = { ...tusClient.getPatchHeaders(0), ...invalidHeader };
+
+    const response = await fetch(url, { method: 'PATCH', headers, body: Buffer.alloc(10) });
+
+    expect(await response.json()).toMatchObject({ error: { code: 'invalid_request' } });
+  },
+);
+
+test('accepts a chunk that is sent as POST with a method override', async () => {
+  const uploadId = await tusClient.createUpload(100);
+  const headers = { ...tusClient.getPatchHeaders(0), 'x-http-method-override': 'PATCH' };
+
+  await fetch(`${testServer.url}/uploads/${uploadId}`, {
+    method: 'POST',
+    headers,
+    body: Buffer.alloc(10),
+  });
+
+  expect(await tusClient.getOffset(uploadId)).toBe(10);
+});
+
+test('accepts an empty chunk', async () => {
+  const uploadId = await tusClient.createUpload(100);
+
+  expect((await tusClient.appendBytes(uploadId, 0, Buffer.alloc(0))).status).toBe(204);
+});
+
+test('creates an upload behind a chain of proxies', async () => {
+  const response = await tusClient.postUpload(100, { 'x-forwarded-proto': 'https, http' });
+
+  expect(response.status).toBe(201);
+});
+
+test('does not store the file name in Upload-Metadata', async () => {
+  const response = await tusClient.postUpload(100, {
+    'upload-metadata': `filename ${btoa('Salary review.m4a')}`,
+  });
+
+  const uploadId = basename(String(response.headers.get('location')));
+  expect(await readFile(`${getFilePath(uploadId)}.json`, 'utf8')).not.toContain('Salary');
 });
 
 test('refuses bytes past the declared length', async () => {
@@ -128,6 +179,29 @@ test('transcribes a finished upload', async () => {
 
   const job = await waitForJobStatus(account, response.json().jobId, 'done');
   expect(job.durationMs).toBe(3_000);
+});
+
+test('accepts an uploadId in upper case', async () => {
+  const uploadId = await tusClient.uploadFile();
+
+  expect((await postUploadedTranscript(uploadId.toUpperCase())).statusCode).toBe(202);
+});
+
+test('treats an optional field that is null as absent', async () => {
+  const uploadId = await tusClient.uploadFile();
+  const body = { uploadId, recordingId: randomUUID(), language: 'en', vocabularyTerms: null };
+
+  expect((await account.request('POST', '/transcripts', body)).statusCode).toBe(202);
+});
+
+test('answers 404 for an upload that is deleted while it is probed', async () => {
+  const uploadId = await tusClient.uploadFile();
+  vi.mocked(probeAudioFile).mockImplementationOnce(async () => {
+    await account.request('DELETE', `/uploads/${uploadId}`);
+    return { durationSec: 1 };
+  });
+
+  expectApiError(await postUploadedTranscript(uploadId), 404, 'not_found');
 });
 
 test('keeps an incomplete upload that was submitted too early', async () => {

@@ -2,36 +2,43 @@ import { FileStore } from '@tus/file-store';
 import { MemoryLocker, Server } from '@tus/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { ApiError, createInternalError, createNotFoundError } from '../http/api-error';
+import { ApiError, createNotFoundError } from '../http/api-error';
 import { getUploadFileName, type UploadKey } from './upload-files';
 
 export const UPLOADS_PATH = '/uploads';
+const TUS_HEADER_PATTERN = /^(host|content-(length|type)|tus-resumable|upload-(length|offset))$/;
 
 type TusError = Error | { status_code: number; body: string };
 type TusHandler = (request: FastifyRequest, reply: FastifyReply, key: UploadKey) => Promise<void>;
 
-function convertTusError(error: TusError): ApiError {
-  if (!('status_code' in error) || error.status_code >= 500) {
-    return createInternalError();
+function convertTusError(error: TusError): Error {
+  if (!('status_code' in error)) {
+    return error;
   }
-  if (error.status_code === 404 || error.status_code === 410) {
-    return createNotFoundError();
+  const message = error.body.trim();
+  switch (error.status_code) {
+    case 404:
+    case 410:
+      return createNotFoundError();
+    case 409:
+      return new ApiError('upload_offset_conflict', message);
+    case 413:
+      return new ApiError('payload_too_large', message);
+    default:
+      return error.status_code < 500
+        ? new ApiError('invalid_request', message)
+        : new Error(message);
   }
-  const code = error.status_code === 413 ? 'payload_too_large' : 'invalid_request';
-  return new ApiError(code, error.body.trim());
 }
 
-/** Keeps the status that the tus protocol defines, with the API's error body. */
-function formatTusError(request: FastifyRequest, error: TusError) {
-  const { statusCode, code, message } = convertTusError(error);
-  if (statusCode >= 500) {
-    const cause = error instanceof Error ? error : new Error(error.body);
-    request.log.error({ err: cause }, 'Upload request failed');
-  }
-  return {
-    status_code: 'status_code' in error ? error.status_code : statusCode,
-    body: JSON.stringify({ error: { code, message } }),
-  };
+/**
+ * The tus server would store Upload-Metadata, which holds a private file name, and would refuse
+ * the list that a chain of proxies sends as X-Forwarded-Proto.
+ */
+function removeUnusedHeaders({ raw: message }: FastifyRequest): void {
+  const entries = Object.entries(message.headers).filter(([name]) => TUS_HEADER_PATTERN.test(name));
+  message.headers = Object.fromEntries(entries);
+  message.rawHeaders = entries.flat().map(String);
 }
 
 /** Returns a function that answers a tus request for an upload that the caller has authorized. */
@@ -50,15 +57,19 @@ export function createTusHandler(uploadDirectory: string): TusHandler {
       // A Location without scheme and host is correct behind any proxy.
       generateUrl: () => `${UPLOADS_PATH}/${key.id}`,
       allowedOrigins: () => false,
-      onResponseError: (_tusRequest, error) => formatTusError(request, error),
+      // Throwing rejects `handle` before it writes a reply, so the API's error handler answers.
+      onResponseError(_tusRequest, error) {
+        throw convertTusError(error);
+      },
     });
 
+    removeUnusedHeaders(request);
     for (const [name, value] of Object.entries(reply.getHeaders())) {
       if (value !== undefined) {
         reply.raw.setHeader(name, value);
       }
     }
-    reply.hijack();
     await tusServer.handle(request.raw, reply.raw);
+    reply.hijack();
   };
 }

@@ -10,6 +10,7 @@ import { z } from 'zod';
 
 import type { SpeechEngine } from '../ai/speech/speech-engine';
 import { idParamsSchema, NO_CONTENT_RESPONSE } from '../http/schemas';
+import { parseRequestInput } from '../http/validation';
 import { receiveMultipartAudio } from '../uploads/multipart-audio';
 import { deleteUploadFiles, getUploadPath } from '../uploads/upload-files';
 import type { UploadStore } from '../uploads/uploads';
@@ -47,7 +48,7 @@ export const voiceprintRoutes: FastifyPluginAsyncZod<VoiceprintRouteOptions> = a
       const { fields, upload } = await receiveMultipartAudio(request, {
         uploadDirectory,
         maxSizeBytes: MAX_SAMPLE_SIZE_BYTES,
-        parseFields: (form) => voiceprintFieldsSchema.parse(form),
+        parseFields: (form) => parseRequestInput(voiceprintFieldsSchema, form),
       });
       const voiceprint = await enrolVoiceprint(database, speechEngine, {
         id: fields.id?.toLowerCase() ?? randomUUID(),
