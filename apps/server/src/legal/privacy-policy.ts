@@ -26,7 +26,7 @@ export function createPrivacyPolicy(operator: OperatorDetails): LegalDocument {
         heading: 'What is kept on your phone',
         blocks: [
           'The app stores your recordings, transcripts, translations, summaries, action items, mind maps, questions and answers, folders, vocabulary, voice samples and paired recorders. Search runs on the phone. Signing out keeps this data for your next sign-in and hides it from other accounts. A deleted recording stays in the recycle bin for 30 days unless you empty it.',
-          'If your phone’s own backup is on, such as iCloud Backup or Android backup, it may copy this data to Apple, Google or your phone’s maker under their terms. You control that in the phone’s settings. We cannot read or erase those copies.',
+          'On an iPhone, iCloud Backup and backups to a computer include this data, under Apple’s terms. On Android, the phone’s own backup leaves out your recordings and their text, so use “Back up library” to keep a copy. You control these backups in the phone’s settings. We cannot read or erase them.',
           'Exports and library backups go only where you send them. They are not encrypted, so keep them somewhere private.',
         ],
       },
