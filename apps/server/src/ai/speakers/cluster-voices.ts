@@ -1,7 +1,7 @@
 import { averageVoices, getDotProduct, type Voice } from './embedding';
 
 /** Half of an embedding of this much speech reflects the words spoken instead of the voice. */
-const HALF_RELIABILITY_MS = 2_000;
+const HALF_RELIABILITY_MS = 2_500;
 const SAME_SPEAKER_SIMILARITY = 0.7;
 /** Clustering is cubic, so it runs on batches of this size to keep total time linear. */
 const BATCH_SIZE = 150;

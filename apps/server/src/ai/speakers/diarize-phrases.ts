@@ -3,13 +3,14 @@ import { averageVoices, getDotProduct, type Voice } from './embedding';
 import type { Phrase } from './phrases';
 
 /** A shorter phrase ("Yeah.") resembles the same word from anyone more than its own speaker. */
-const MIN_CLUSTERED_PHRASE_MS = 1_000;
+const MIN_CLUSTERED_PHRASE_MS = 800;
 // Laughter, crosstalk and a raised voice form clusters that grow with the recording. A speaker
 // needs a fixed amount of speech plus a share of the total, up to an amount that always suffices.
 const MIN_SPEAKER_MS = 1_800;
 const MIN_SPEAKER_SHARE = 0.005;
 const SUFFICIENT_SPEAKER_MS = 10_000;
-/** A cluster with a smaller share of the speech must also differ clearly from every larger one. */
+/** A cluster below this duration or share must also differ clearly from every larger one. */
+const MINOR_CLUSTER_MS = 6_000;
 const MINOR_CLUSTER_SHARE = 0.03;
 const MINOR_CLUSTER_SIMILARITY = 0.6;
 const MAX_SPEAKER_COUNT = 32;
@@ -39,7 +40,7 @@ function selectSpeakerVoices(clusters: Voice[]): Voice[] {
     SUFFICIENT_SPEAKER_MS,
   );
   const isMinorVariant = (cluster: Voice, index: number) =>
-    cluster.speechMs < totalSpeechMs * MINOR_CLUSTER_SHARE &&
+    cluster.speechMs < Math.max(MINOR_CLUSTER_MS, totalSpeechMs * MINOR_CLUSTER_SHARE) &&
     clusters
       .slice(0, index)
       .some(
