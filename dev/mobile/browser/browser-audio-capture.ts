@@ -1,7 +1,7 @@
-import { createWavHeader } from '@/live/live-audio-files';
 import { startLiveCapture } from '@/live/live-capture';
 import type { AudioCapture } from '@/platform/audio-capture';
 import { PCM_BUFFER_MS } from '@/platform/pcm-recorder';
+import { createWavHeader } from '@/recording/wav/wav-header';
 
 import { browserFileStore, writeBrowserFile } from './browser-file-store';
 import { browserPcmRecorder } from './browser-pcm-recorder';

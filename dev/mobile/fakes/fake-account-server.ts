@@ -2,15 +2,13 @@ import type { Session, User } from '@earmark/contract/account';
 
 import type { AccountApi } from '@/api/account-api';
 import type { ApiConnection } from '@/api/api-client';
-import { RequestError } from '@/api/request-error';
 import type { NetworkMonitor } from '@/platform/network-monitor';
 import { createId } from '@/storage/create-id';
 
-export const TEST_EMAIL = 'ana@example.com';
+import { assertOnline } from './fake-network-monitor';
+import { createRefusal } from './refusal';
 
-function createRefusal(status: number, code: string): RequestError {
-  return new RequestError({ kind: 'refused', status, code, message: code });
-}
+export const TEST_EMAIL = 'ana@example.com';
 
 /** Keeps accounts, tokens and mailed codes in memory. */
 export function createFakeAccountServer(networkMonitor: NetworkMonitor) {
@@ -38,19 +36,13 @@ export function createFakeAccountServer(networkMonitor: NetworkMonitor) {
     return { token, user };
   }
 
-  function assertOnline() {
-    if (!networkMonitor.isOnline()) {
-      throw new RequestError({ kind: 'unreachable' });
-    }
-  }
-
   async function sendCode(email: string) {
-    assertOnline();
+    assertOnline(networkMonitor);
     codesByEmail.set(email, String(100_000 + Math.floor(Math.random() * 900_000)));
   }
 
   function consumeCode(email: string, code: string) {
-    assertOnline();
+    assertOnline(networkMonitor);
     if (codesByEmail.get(email) !== code) {
       throw createRefusal(400, 'invalid_code');
     }
@@ -59,7 +51,7 @@ export function createFakeAccountServer(networkMonitor: NetworkMonitor) {
 
   function createAccountApi({ token = '', onUnauthorized }: ApiConnection): AccountApi {
     function authenticateUser(): User {
-      assertOnline();
+      assertOnline(networkMonitor);
       const userId = userIdsByToken.get(token);
       const user = usersById.get(userId ?? '');
       if (!user) {

@@ -3,7 +3,6 @@ import type { AcceptedJob, JobState } from '@earmark/contract/jobs';
 import type { EnrolledVoiceprint } from '@earmark/contract/voiceprints';
 
 import type { AiEngine } from '@/api/ai-engine';
-import { RequestError } from '@/api/request-error';
 import type { NetworkMonitor } from '@/platform/network-monitor';
 import { createId } from '@/storage/create-id';
 
@@ -15,6 +14,8 @@ import {
   createFakeTranscription,
 } from './fake-ai-engine-results';
 import { createFakeLiveServer, type FakeLiveServer } from './fake-live-server';
+import { assertOnline } from './fake-network-monitor';
+import { createRefusal } from './refusal';
 
 const FAKE_CAPABILITIES: Capabilities = {
   transcriptionLanguages: ['en', 'de', 'es'],
@@ -37,15 +38,6 @@ export interface FakeAiEngine extends AiEngine {
   liveServer: FakeLiveServer;
 }
 
-function createNotFoundError(): RequestError {
-  return new RequestError({
-    kind: 'refused',
-    status: 404,
-    code: 'not_found',
-    message: 'Not found.',
-  });
-}
-
 /** Returns canned results from memory. Every call fails as unreachable while the phone is offline. */
 export function createFakeAiEngine(networkMonitor: NetworkMonitor): FakeAiEngine {
   const jobsById = new Map<string, JobState>();
@@ -56,9 +48,7 @@ export function createFakeAiEngine(networkMonitor: NetworkMonitor): FakeAiEngine
     handleCall: (...parameters: Parameters) => Result,
   ) {
     return async (...parameters: Parameters) => {
-      if (!networkMonitor.isOnline()) {
-        throw new RequestError({ kind: 'unreachable' });
-      }
+      assertOnline(networkMonitor);
       return handleCall(...parameters);
     };
   }
@@ -91,7 +81,7 @@ export function createFakeAiEngine(networkMonitor: NetworkMonitor): FakeAiEngine
     getJob: requireNetwork((jobId: string): JobState => {
       const state = jobsById.get(jobId);
       if (!state) {
-        throw createNotFoundError();
+        throw createRefusal(404, 'not_found');
       }
       return engine.holdsJobs ? { status: 'processing', progressPercent: 40 } : state;
     }),

@@ -7,6 +7,9 @@ import type {
 import { type FileStore, runWithOpenFile } from '@/platform/file-store';
 import { createId } from '@/storage/create-id';
 
+/** Like expo-audio, the fake writes outside the account's directory. */
+export const FAKE_CAPTURE_DIRECTORY = 'Audio';
+
 /** One ADTS frame of 44.1 kHz mono AAC-LC silence. */
 const SILENT_FRAME = [0xff, 0xf1, 0x50, 0x40, 0x01, 0xbf, 0xfc, 0x00, 0xc8, 0x00, 0x80, 0x23, 0x80];
 const FRAME_DURATION_MS = 1024 / 44.1;
@@ -53,7 +56,7 @@ export function createFakeAudioCapture(fileStore: FileStore): FakeAudioCapture {
 
   return {
     async startCapture(options) {
-      const path = `Audio/recording-${createId()}.aac`;
+      const path = `${FAKE_CAPTURE_DIRECTORY}/recording-${createId()}.aac`;
       await (await fileStore.openWriter(path)).close();
       await options.registerOutput(path);
       runningCapture = { options, path, status: 'recording', durationMs: 0 };

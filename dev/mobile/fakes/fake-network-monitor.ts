@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { RequestError } from '@/api/request-error';
 import type { NetworkMonitor } from '@/platform/network-monitor';
 
 export function createFakeNetworkMonitor(): NetworkMonitor & {
@@ -11,4 +12,11 @@ export function createFakeNetworkMonitor(): NetworkMonitor & {
     subscribe: onlineStore.subscribe,
     setOnline: onlineStore.setState,
   };
+}
+
+/** Fails a fake server's call as a real one fails while the phone is offline. */
+export function assertOnline(networkMonitor: NetworkMonitor): void {
+  if (!networkMonitor.isOnline()) {
+    throw new RequestError({ kind: 'unreachable' });
+  }
 }

@@ -2,6 +2,7 @@ import type { Session } from '@earmark/contract/account';
 import { Mutex } from 'async-mutex';
 
 import { getRefusal, RequestError } from '@/api/request-error';
+import { logFailure } from '@/platform/log-failure';
 import type { Services } from '@/platform/services';
 
 import {
@@ -79,8 +80,6 @@ export function createAccountDeletion(
   return {
     requestDeletion: (session: Session) => mutex.runExclusive(() => requestDeletion(session)),
     resumeDeletions: () =>
-      mutex.runExclusive(resumeDeletions).catch((error: unknown) => {
-        console.warn('A pending account deletion failed and resumes at the next launch', error);
-      }),
+      logFailure('Resuming account deletions', mutex.runExclusive(resumeDeletions)),
   };
 }

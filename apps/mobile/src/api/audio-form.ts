@@ -1,5 +1,6 @@
 import type { AxiosInstance, AxiosResponse } from 'axios';
 
+import { concatBytes } from '@/platform/bytes';
 import type { FileReader } from '@/platform/file-store';
 import { createId } from '@/storage/create-id';
 
@@ -21,14 +22,11 @@ export async function postAudioForm(
   const audioPartHeader = `${partPrefix} name="audio"; filename="audio"\r\nContent-Type: application/octet-stream\r\n\r\n`;
 
   const encoder = new TextEncoder();
-  const headerBytes = encoder.encode(fieldParts.join('') + audioPartHeader);
-  const audioBytes = await audio.readRange(0, audio.sizeBytes);
-  const trailerBytes = encoder.encode(`\r\n--${boundary}--\r\n`);
-
-  const body = new Uint8Array(headerBytes.length + audioBytes.length + trailerBytes.length);
-  body.set(headerBytes);
-  body.set(audioBytes, headerBytes.length);
-  body.set(trailerBytes, headerBytes.length + audioBytes.length);
+  const body = concatBytes(
+    encoder.encode(fieldParts.join('') + audioPartHeader),
+    await audio.readRange(0, audio.sizeBytes),
+    encoder.encode(`\r\n--${boundary}--\r\n`),
+  );
   return client.post(path, body.buffer, {
     headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` },
   });

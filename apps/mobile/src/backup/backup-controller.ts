@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ExternalStorage } from '@/platform/external-storage';
+import { logFailure } from '@/platform/log-failure';
 import { UserFacingError } from '@/platform/user-facing-error';
-import { logFailure } from '@/recording/log-failure';
 
 import type { BackupContext, TransferProgress } from './backup-context';
 import { createBackupFile, discardUnfinishedBackup } from './backup-file';

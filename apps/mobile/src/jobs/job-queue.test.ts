@@ -3,9 +3,10 @@ import { ANSWER_NOT_FOUND_TEXT, askResponseSchema } from '@earmark/contract/answ
 import { RequestError } from '@/api/request-error';
 import { UserFacingError } from '@/platform/user-facing-error';
 
+import { createRefusal } from '../../../../dev/mobile/fakes/refusal';
 import type { JobHandler } from './job-handler';
 import { enqueueJob } from './job-rows';
-import { createRefusal, startTestQueue, waitUntil } from './test/test-queue';
+import { startTestQueue, waitUntil } from './test/test-queue';
 
 const SUBJECT_ID = 'question';
 const EXPECTED_ANSWER = { text: ANSWER_NOT_FOUND_TEXT, references: [] };

@@ -1,8 +1,8 @@
 import { RequestError } from '@/api/request-error';
 
+import { createRefusal } from '../../../../dev/mobile/fakes/refusal';
 import { runWithRetries } from './retry-policy';
 import { createRunConditions } from './run-conditions';
-import { createRefusal } from './test/test-queue';
 
 const TIMEOUT_ERROR = new RequestError({ kind: 'timeout' });
 const UNREACHABLE_ERROR = new RequestError({ kind: 'unreachable' });

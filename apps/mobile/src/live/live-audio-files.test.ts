@@ -6,10 +6,10 @@ import { LIVE_BYTES_PER_MS } from '@earmark/contract/live';
 import { probeAudioFile } from '@/files/probe-audio-file';
 import { createTestStorage, writeTestFile } from '@/test/test-library';
 
-import { finishLiveAudio, getJournalPath } from './live-audio-files';
+import { convertLiveCapture, getJournalPath } from './live-audio-files';
 
 const AAC_PATH = 'capture/audio.m4a';
-const OUTPUT_PATH = 'output';
+const OUTPUT_STEM = 'audio/output';
 
 async function createCapture({ aacDurationSec = 3, journalDurationSec = 3 } = {}) {
   const storage = createTestStorage();
@@ -39,23 +39,23 @@ async function createCapture({ aacDurationSec = 3, journalDurationSec = 3 } = {}
 test('saves the AAC file when it is complete', async () => {
   const { fileStore } = await createCapture();
 
-  const durationSec = await finishLiveAudio(fileStore, 'capture', OUTPUT_PATH);
+  const { path, durationSec } = await convertLiveCapture(fileStore, 'capture', OUTPUT_STEM);
 
   expect(durationSec).toBeCloseTo(3, 0);
-  expect(await probeAudioFile(fileStore, OUTPUT_PATH)).toMatchObject({ extension: 'm4a' });
+  expect(await probeAudioFile(fileStore, path)).toMatchObject({ extension: 'm4a' });
 });
 
 test('saves every sample of the journal as WAV after a kill', async () => {
   const { fileStore, journalBytes, truncateAacFile } = await createCapture();
   await truncateAacFile();
 
-  await finishLiveAudio(fileStore, 'capture', OUTPUT_PATH);
+  const { path } = await convertLiveCapture(fileStore, 'capture', OUTPUT_STEM);
 
   const decodeArguments = [
     '-v',
     'error',
     '-i',
-    fileStore.getUri(OUTPUT_PATH),
+    fileStore.getUri(path),
     '-ar',
     '16000',
     '-ac',
@@ -70,9 +70,9 @@ test('saves every sample of the journal as WAV after a kill', async () => {
 test('saves the journal when the AAC file ends early', async () => {
   const { fileStore } = await createCapture({ aacDurationSec: 1, journalDurationSec: 40 });
 
-  await finishLiveAudio(fileStore, 'capture', OUTPUT_PATH);
+  const { path } = await convertLiveCapture(fileStore, 'capture', OUTPUT_STEM);
 
-  expect(await probeAudioFile(fileStore, OUTPUT_PATH)).toMatchObject({
+  expect(await probeAudioFile(fileStore, path)).toMatchObject({
     extension: 'wav',
     durationSec: 40,
   });
@@ -83,9 +83,22 @@ test('refuses to fill the disk with the WAV file', async () => {
   await truncateAacFile();
   fileStore.setFreeSpaceBytes(50e6);
 
-  await expect(finishLiveAudio(fileStore, 'capture', OUTPUT_PATH)).rejects.toThrow('free space');
+  await expect(convertLiveCapture(fileStore, 'capture', OUTPUT_STEM)).rejects.toThrow(
+    'Not enough storage',
+  );
 });
 
 test('reports no audio for a missing directory', async () => {
-  expect(await finishLiveAudio(createTestStorage().fileStore, 'missing', OUTPUT_PATH)).toBe(0);
+  expect(
+    await convertLiveCapture(createTestStorage().fileStore, 'missing', OUTPUT_STEM),
+  ).toBeNull();
+});
+
+test('leaves one output file when it is repeated', async () => {
+  const { fileStore } = await createCapture();
+  await convertLiveCapture(fileStore, 'capture', OUTPUT_STEM);
+
+  const { path } = await convertLiveCapture(fileStore, 'capture', OUTPUT_STEM);
+
+  expect(await fileStore.listFiles('audio')).toEqual([path]);
 });

@@ -1,10 +1,7 @@
 import { useEffect } from 'react';
 
+import { logFailure } from './log-failure';
 import { useServices } from './services';
-
-function logKeepAwakeFailure(error: unknown): void {
-  console.warn('Changing keep-awake failed', error);
-}
 
 /** Keeps the screen on while `isEnabled`, because iOS suspends the app when the screen locks. */
 export function useKeepAwake(isEnabled: boolean, tag: string): void {
@@ -13,7 +10,7 @@ export function useKeepAwake(isEnabled: boolean, tag: string): void {
     if (!isEnabled) {
       return undefined;
     }
-    keepAwake.setEnabled(true, tag).catch(logKeepAwakeFailure);
-    return () => void keepAwake.setEnabled(false, tag).catch(logKeepAwakeFailure);
+    void logFailure('Enabling keep-awake', keepAwake.setEnabled(true, tag));
+    return () => void logFailure('Disabling keep-awake', keepAwake.setEnabled(false, tag));
   }, [isEnabled, keepAwake, tag]);
 }

@@ -60,10 +60,6 @@ export async function listBookmarkPositionsMs(
   return rows.map((row) => row.positionMs);
 }
 
-export async function hasSegments(database: Database, recordingId: string): Promise<boolean> {
-  return (await database.$count(segments, eq(segments.recordingId, recordingId))) > 0;
-}
-
 export function listChapters(database: Database, recordingId: string) {
   return database
     .select()

@@ -1,4 +1,5 @@
 import type { AudioPlayer, AudioTrack, TrackStatus } from '@/platform/audio-player';
+import { logFailure } from '@/platform/log-failure';
 import { UserFacingError } from '@/platform/user-facing-error';
 import type { Database } from '@/storage/database';
 import type { Recording } from '@/storage/schema/recordings';
@@ -44,8 +45,9 @@ export async function openPlaybackSession(
   async function saveChangedPosition(positionMs: number) {
     if (positionMs !== savedPositionMs) {
       savedPositionMs = positionMs;
-      await savePosition(database, recording.id, positionMs).catch((error: unknown) =>
-        console.warn('Saving the playback position failed', error),
+      await logFailure(
+        'Saving the playback position',
+        savePosition(database, recording.id, positionMs),
       );
     }
   }

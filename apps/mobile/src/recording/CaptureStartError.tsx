@@ -2,9 +2,9 @@ import { getErrorMessage } from '@/api/error-messages';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { logFailure } from '@/platform/log-failure';
 import { useServices } from '@/platform/services';
 
-import { logFailure } from './log-failure';
 import { MicrophonePermissionError } from './microphone';
 
 interface CaptureStartErrorProps {

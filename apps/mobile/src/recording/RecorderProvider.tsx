@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import type { SessionManager } from '@/account/session-manager';
 import { useSessionManager } from '@/account/use-session';
 import { getOrCreate } from '@/platform/get-or-create';
+import { logFailure } from '@/platform/log-failure';
 import { type Services, useServices } from '@/platform/services';
 import type { Library } from '@/storage/library';
 import { useLibrary } from '@/storage/use-library';
 import { transcribeIfAutomatic } from '@/transcript/transcribe-if-automatic';
 
-import { logFailure } from './log-failure';
 import { createMicrophone } from './microphone';
 import { createRecorder, type Recorder } from './recorder';
 import { RecorderNoticeDialog } from './RecorderNoticeDialog';

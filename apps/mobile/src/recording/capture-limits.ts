@@ -1,12 +1,12 @@
 import { MAX_RECORDING_DURATION_SEC } from '@earmark/contract/limits';
 
+import { MIN_FREE_SPACE_BYTES } from '@/files/free-space';
 import type { BatteryStatus } from '@/platform/battery';
 import type { FileStore } from '@/platform/file-store';
 import { UserFacingError } from '@/platform/user-facing-error';
 
 export const MAX_DURATION_MS = MAX_RECORDING_DURATION_SEC * 1000;
 export const DURATION_WARNING_MS = MAX_DURATION_MS - 10 * 60 * 1000;
-export const MIN_FREE_SPACE_BYTES = 50e6;
 export const LOW_FREE_SPACE_BYTES = 200e6;
 
 const LOW_BATTERY_PERCENT = 15;

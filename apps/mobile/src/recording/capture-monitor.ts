@@ -1,18 +1,14 @@
 import { MAX_WAVEFORM_PEAK_COUNT } from '@earmark/contract/limits';
 
+import { MIN_FREE_SPACE_BYTES } from '@/files/free-space';
 import type { CaptureEndReason, CaptureProgress } from '@/platform/audio-capture';
 import type { Battery } from '@/platform/battery';
+import { logFailure } from '@/platform/log-failure';
 import type { Library } from '@/storage/library';
 import { saveWaveform } from '@/storage/recording-rows';
 
 import { createAmplitudeLog } from './amplitude-log';
-import {
-  isBatteryLow,
-  LOW_FREE_SPACE_BYTES,
-  MAX_DURATION_MS,
-  MIN_FREE_SPACE_BYTES,
-} from './capture-limits';
-import { logFailure } from './log-failure';
+import { isBatteryLow, LOW_FREE_SPACE_BYTES, MAX_DURATION_MS } from './capture-limits';
 import { isCaptureOpen, type RecorderStore } from './recorder-state';
 
 const RESOURCE_CHECK_INTERVAL_MS = 5000;

@@ -1,15 +1,17 @@
 import { and, eq, notInArray, type SQL } from 'drizzle-orm';
 
 import { getFolder } from '@/files/folder-rows';
+import { convertLiveCapture } from '@/live/live-audio-files';
 import type { Library } from '@/storage/library';
 import { insertRecording, type NewRecording } from '@/storage/recording-rows';
 import { captureSources } from '@/storage/schema/capture-sources';
 import { type Recording, recordings } from '@/storage/schema/recordings';
+import {
+  isTranscriptionPending,
+  PENDING_TRANSCRIPT_STATUSES,
+} from '@/transcript/request-transcription';
 
-import { type CapturedAudio, convertAdtsFile, convertLiveCapture } from './convert-capture';
-
-/** In these states an upload may be reading the recording's file. */
-const UPLOADING_STATUSES: Recording['transcriptStatus'][] = ['queued', 'processing'];
+import { type CapturedAudio, convertAdtsFile } from './convert-capture';
 
 type NewCapture = Pick<NewRecording, 'id' | 'source' | 'folderId' | 'language' | 'filePath'>;
 
@@ -42,15 +44,23 @@ export function registerCapture(library: Library, capture: NewCapture): Promise<
   });
 }
 
-export async function deleteCaptureSources(library: Library, recordingId: string): Promise<void> {
+export async function deleteCaptureSourceFiles(
+  library: Library,
+  recordingId: string,
+): Promise<void> {
   await library.fileStore.deleteFile(getAdtsPath(library, recordingId));
   await library.fileStore.deleteDirectory(getCaptureDirectory(library, recordingId));
+}
+
+export async function deleteCaptureSources(library: Library, recordingId: string): Promise<void> {
+  await deleteCaptureSourceFiles(library, recordingId);
   await library.database.delete(captureSources).where(eq(captureSources.recordingId, recordingId));
 }
 
-/** Deletes what the capture of a deleted recording left behind, a partial remux included. */
+/** Deletes what the capture of a deleted recording left behind, a partial conversion included. */
 export async function deleteOrphanedCapture(library: Library, recordingId: string): Promise<void> {
   await library.fileStore.deleteFile(`${getFileStem(library, recordingId)}.m4a`);
+  await library.fileStore.deleteFile(`${getFileStem(library, recordingId)}.wav`);
   await deleteCaptureSources(library, recordingId);
 }
 
@@ -119,7 +129,7 @@ export async function saveCapture(
 
 /** Remuxes a recording that was saved as ADTS, unless it is being uploaded or space is still short. */
 export async function retryRemux(library: Library, recording: Recording): Promise<void> {
-  if (UPLOADING_STATUSES.includes(recording.transcriptStatus)) {
+  if (isTranscriptionPending(recording)) {
     return;
   }
   const fileStem = getFileStem(library, recording.id);
@@ -127,7 +137,7 @@ export async function retryRemux(library: Library, recording: Recording): Promis
   if (!audio || audio.path === recording.filePath) {
     return;
   }
-  const isNotUploading = notInArray(recordings.transcriptStatus, UPLOADING_STATUSES);
+  const isNotUploading = notInArray(recordings.transcriptStatus, PENDING_TRANSCRIPT_STATUSES);
   if (!(await commitAudio(library, recording.id, audio, isNotUploading))) {
     await library.fileStore.deleteFile(audio.path);
   }

@@ -1,5 +1,4 @@
 import { probeAudioFile } from '@/files/probe-audio-file';
-import { finishLiveAudio } from '@/live/live-audio-files';
 import { type FileStore, runWithOpenFile } from '@/platform/file-store';
 
 import { getAdtsDurationSec, indexAdtsFrames, MAX_FRAME_SIZE_BYTES } from './aac/adts-frames';
@@ -61,26 +60,5 @@ export async function convertAdtsFile(
     console.warn(`Remuxing "${adtsPath}" failed; the ADTS file stays in use`, error);
     await fileStore.deleteFile(m4aPath);
     return { path: adtsPath, durationSec };
-  }
-}
-
-/** Writes a live capture's audio to `outputStem` plus an extension; returns null if it has none. */
-export async function convertLiveCapture(
-  fileStore: FileStore,
-  captureDirectory: string,
-  outputStem: string,
-): Promise<CapturedAudio | null> {
-  const unidentifiedPath = `${outputStem}.partial`;
-  try {
-    const durationSec = await finishLiveAudio(fileStore, captureDirectory, unidentifiedPath);
-    if (durationSec === 0) {
-      return null;
-    }
-    const fileInfo = await probeAudioFile(fileStore, unidentifiedPath);
-    const path = `${outputStem}.${fileInfo?.extension ?? 'm4a'}`;
-    await fileStore.moveFile(unidentifiedPath, path);
-    return { path, durationSec };
-  } finally {
-    await fileStore.deleteFile(unidentifiedPath);
   }
 }

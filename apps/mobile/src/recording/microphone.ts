@@ -2,10 +2,9 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { AudioMode, AudioModeName } from '@/platform/audio-mode';
+import { logFailure } from '@/platform/log-failure';
 import type { Permissions } from '@/platform/permissions';
 import { UserFacingError } from '@/platform/user-facing-error';
-
-import { logFailure } from './log-failure';
 
 export const MICROPHONE_BUSY_MESSAGE = 'Another recording is in progress. Stop it first.';
 

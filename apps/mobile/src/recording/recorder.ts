@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AudioCapture, CaptureEndReason, CaptureSession } from '@/platform/audio-capture';
 import type { Battery } from '@/platform/battery';
+import { logFailure } from '@/platform/log-failure';
 import { UserFacingError } from '@/platform/user-facing-error';
 import { createId } from '@/storage/create-id';
 import type { Library } from '@/storage/library';
@@ -12,7 +13,6 @@ import { bookmarks, type Recording } from '@/storage/schema/recordings';
 import { getMaxCaptureSizeBytes, MAX_DURATION_MS } from './capture-limits';
 import { type CaptureMonitor, createCaptureMonitor } from './capture-monitor';
 import { getCaptureDirectory, registerCapture, saveCapture } from './capture-storage';
-import { logFailure } from './log-failure';
 import { type Microphone, MICROPHONE_BUSY_MESSAGE } from './microphone';
 import {
   IDLE_STATE,

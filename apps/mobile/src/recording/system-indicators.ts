@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 
 import type { KeepAwake } from '@/platform/keep-awake';
 import type { LockScreenTimer } from '@/platform/lock-screen-timer';
+import { logFailure } from '@/platform/log-failure';
 
-import { logFailure } from './log-failure';
 import {
   isCaptureOpen,
   type RecorderState,

@@ -15,7 +15,11 @@ export const IS_LISTED_RECORDING = and(
   eq(recordings.isCapturing, false),
 );
 
-export function formatDefaultTitle(createdAt: Date): string {
+export function isLiveSource(source: Recording['source'] | null): boolean {
+  return source === 'voiceNote' || source === 'translation';
+}
+
+function formatDefaultTitle(createdAt: Date): string {
   return `Recording ${format(createdAt, 'd MMM yyyy HH:mm')}`;
 }
 

@@ -5,11 +5,16 @@ import { z } from 'zod';
 import type { JobStatusChange } from '@/jobs/job-handler';
 import { enqueueJob } from '@/jobs/job-rows';
 import type { Database } from '@/storage/database';
-import { getRecording } from '@/storage/recording-rows';
+import { getRecording, isLiveSource } from '@/storage/recording-rows';
 import { type Recording, recordings } from '@/storage/schema/recordings';
 
 const MAX_SHORT_DURATION_SEC = 10 * 60;
 const MAX_SHORT_SIZE_BYTES = 20 * 1024 ** 2;
+
+export const PENDING_TRANSCRIPT_STATUSES: Recording['transcriptStatus'][] = [
+  'queued',
+  'processing',
+];
 
 export const transcriptionPayloadSchema = z.object({ language: languageSchema });
 
@@ -18,13 +23,14 @@ export function hasTranscript({ transcriptVersion }: Pick<Recording, 'transcript
 }
 
 export function isTranscriptionPending({ transcriptStatus }: Pick<Recording, 'transcriptStatus'>) {
-  return transcriptStatus === 'queued' || transcriptStatus === 'processing';
+  return PENDING_TRANSCRIPT_STATUSES.includes(transcriptStatus);
 }
 
 /** The language of a recording is known once it is transcribed, or if it was captured live. */
 export function getSpokenLanguage(recording: Recording, defaultLanguage: string): string {
-  const isLiveRecording = recording.source === 'voiceNote' || recording.source === 'translation';
-  return isLiveRecording || hasTranscript(recording) ? recording.language : defaultLanguage;
+  return isLiveSource(recording.source) || hasTranscript(recording)
+    ? recording.language
+    : defaultLanguage;
 }
 
 function getTranscriptStatus(

@@ -39,6 +39,10 @@ export async function listSegments(
     .orderBy(segments.position);
 }
 
+export async function hasSegments(database: Database, recordingId: string): Promise<boolean> {
+  return (await database.$count(segments, eq(segments.recordingId, recordingId))) > 0;
+}
+
 /** Makes every summary and mind map of the recording stale. */
 export async function incrementTranscriptVersion(
   database: Database,

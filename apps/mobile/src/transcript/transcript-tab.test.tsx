@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listActionItems } from '@/action-items/action-item-rows';
-import { createRefusal } from '@/jobs/test/test-queue';
 import { getRecording } from '@/storage/recording-rows';
 import { bookmarks } from '@/storage/schema/recordings';
 import { createSignedInPhone, enterText, pressControl, renderApp } from '@/test/render-app';
@@ -9,6 +8,7 @@ import { addTestRecording } from '@/test/test-library';
 import { listVocabularyTerms } from '@/vocabulary/vocabulary-rows';
 
 import { FAKE_SEGMENTS } from '../../../../dev/mobile/fakes/fake-ai-engine-results';
+import { createRefusal } from '../../../../dev/mobile/fakes/refusal';
 import { type NewSegment, saveTranscript } from './save-transcript';
 import { listSegments } from './segment-rows';
 

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 
-import { createRefusal, startTestQueue, waitUntil } from '@/jobs/test/test-queue';
+import { startTestQueue, waitUntil } from '@/jobs/test/test-queue';
 import { getRecording } from '@/storage/recording-rows';
 import { recordings, waveforms } from '@/storage/schema/recordings';
 import { speakerSamples } from '@/storage/schema/transcripts';
@@ -11,6 +11,7 @@ import { addVoiceprint } from '@/voiceprints/voiceprint-library';
 import { voiceprintSyncJobHandler } from '@/voiceprints/voiceprint-sync';
 
 import { FAKE_SEGMENTS } from '../../../../dev/mobile/fakes/fake-ai-engine-results';
+import { createRefusal } from '../../../../dev/mobile/fakes/refusal';
 import { requestTranscription } from './request-transcription';
 import { listSegments } from './segment-rows';
 import { transcribeIfAutomatic } from './transcribe-if-automatic';

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { logFailure } from '@/platform/log-failure';
 import { useLibrary } from '@/storage/use-library';
 
 import { requestVoiceprintSync } from './voiceprint-sync';
@@ -8,8 +9,6 @@ import { requestVoiceprintSync } from './voiceprint-sync';
 export function useVoiceprintSync(): void {
   const { database } = useLibrary();
   useEffect(() => {
-    requestVoiceprintSync(database).catch((error: unknown) =>
-      console.warn('The voiceprintSync job could not be stored', error),
-    );
+    void logFailure('Queueing the voiceprintSync job', requestVoiceprintSync(database));
   }, [database]);
 }

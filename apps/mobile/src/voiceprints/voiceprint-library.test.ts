@@ -1,9 +1,10 @@
 import { MAX_VOICEPRINT_COUNT } from '@earmark/contract/limits';
 
-import { createRefusal, startTestQueue } from '@/jobs/test/test-queue';
+import { startTestQueue } from '@/jobs/test/test-queue';
 import { voiceprints } from '@/storage/schema/voiceprints';
 import { writeTestFile } from '@/test/test-library';
 
+import { createRefusal } from '../../../../dev/mobile/fakes/refusal';
 import { addVoiceprint, deleteVoiceprint, listVoiceprints } from './voiceprint-library';
 import {
   requestVoiceprintSync,

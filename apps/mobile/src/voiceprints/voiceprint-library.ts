@@ -2,6 +2,7 @@ import { MAX_VOICEPRINT_COUNT } from '@earmark/contract/limits';
 import { eq } from 'drizzle-orm';
 
 import type { AiEngine } from '@/api/ai-engine';
+import { getFileExtension } from '@/files/file-extension';
 import { UserFacingError } from '@/platform/user-facing-error';
 import { createId } from '@/storage/create-id';
 import type { Database } from '@/storage/database';
@@ -65,7 +66,7 @@ export async function addVoiceprint(
     isEnrolled = false;
   }
 
-  const samplePath = `${sampleDirectory}/${id}${sourcePath.slice(sourcePath.lastIndexOf('.'))}`;
+  const samplePath = `${sampleDirectory}/${id}.${getFileExtension(sourcePath)}`;
   await fileStore.copyFile(sourcePath, samplePath);
   return database.transaction(async (transaction) => {
     await requestVoiceprintSync(transaction);

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createRefusal } from '@/jobs/test/test-queue';
 import { createSignedInPhone, enterText, pressControl, renderApp } from '@/test/render-app';
 import { addTestRecording } from '@/test/test-library';
 import type { TestServices } from '@/test/test-services';
+
+import { createRefusal } from '../../../../dev/mobile/fakes/refusal';
 
 async function openVoiceprints() {
   const { services, library } = await createSignedInPhone();

@@ -4,7 +4,7 @@ import { assertFreeSpace } from '@/files/free-space';
 import { moveToRecycleBin } from '@/files/recycle-bin';
 import { assertNotAborted } from '@/jobs/run-conditions';
 import type { FileReader } from '@/platform/file-store';
-import { logFailure } from '@/recording/log-failure';
+import { logFailure } from '@/platform/log-failure';
 import type { Database } from '@/storage/database';
 import { type Recording, recordings } from '@/storage/schema/recordings';
 

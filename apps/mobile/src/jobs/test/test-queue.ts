@@ -1,6 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { RequestError } from '@/api/request-error';
 import type { JobKind } from '@/storage/schema/jobs';
 import { registerCleanup } from '@/test/cleanups';
 import { openTestLibrary } from '@/test/test-library';
@@ -12,15 +11,6 @@ import { createJobQueue } from '../job-queue';
 import { type JobState, selectJobState } from '../job-state';
 
 const WAIT_TIMEOUT_MS = 10_000;
-
-export function createRefusal(
-  status: number,
-  code: string,
-  message = code,
-  retryAfterSec?: number,
-) {
-  return new RequestError({ kind: 'refused', status, code, message, retryAfterSec });
-}
 
 /** The first check runs after the queue has handled every write made so far. */
 export async function waitUntil(isSatisfied: () => boolean): Promise<void> {

@@ -1,3 +1,4 @@
+import { createDataView } from '@/platform/bytes';
 import type { FileReader } from '@/platform/file-store';
 
 // ADTS (ISO/IEC 13818-7) is a sequence of AAC frames, each behind a header that states its length.
@@ -35,15 +36,11 @@ interface BlockVisitor {
   onBlockEnd?(block: Uint8Array): Promise<void>;
 }
 
-function createView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
-
 function parseFormat(header: Uint8Array): AdtsFormat | null {
   if (header.length < HEADER_SIZE_BYTES) {
     return null;
   }
-  const headerWord = createView(header).getUint32(0);
+  const headerWord = createDataView(header).getUint32(0);
   const hasSyncWord = headerWord >>> 20 === 0xfff;
   const layer = (headerWord >>> 17) & 0b11;
   const hasCrc = ((headerWord >>> 16) & 1) === 0;
@@ -65,7 +62,7 @@ function parseFormat(header: Uint8Array): AdtsFormat | null {
 /** Returns the offset of the first frame that `block` does not hold completely. */
 function visitBlockFrames(block: Uint8Array, format: AdtsFormat, visitor: BlockVisitor): number {
   const { fixedHeaderBits, headerSizeBytes } = format;
-  const view = createView(block);
+  const view = createDataView(block);
   let offset = 0;
   while (offset + headerSizeBytes <= block.length) {
     const frameSizeBytes = (view.getUint32(offset + 3) >>> 13) & MAX_FRAME_SIZE_BYTES;

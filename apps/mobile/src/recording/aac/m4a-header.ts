@@ -1,10 +1,11 @@
+import { concatBytes } from '@/platform/bytes';
+
 import { type AdtsFormat, type AdtsIndex, SAMPLES_PER_FRAME } from './adts-frames';
 import {
   type Box,
   BOX_HEADER_SIZE_BYTES,
   buildBox,
   buildFullBox,
-  concatBytes,
   encodeText,
   encodeUint16,
   encodeUint32,

@@ -1,15 +1,5 @@
 export const BOX_HEADER_SIZE_BYTES = 8;
 
-export function concatBytes(...parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
-
 export function encodeUint16(value: number): Uint8Array {
   return Uint8Array.of(value >>> 8, value);
 }

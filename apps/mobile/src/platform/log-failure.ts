@@ -1,4 +1,4 @@
-/** Awaits a secondary operation, whose failure must not stop a capture or its save. */
+/** Awaits a secondary operation, whose failure must not stop its caller. */
 export async function logFailure(
   operationName: string,
   operation: Promise<unknown>,
