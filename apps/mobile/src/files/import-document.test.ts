@@ -1,12 +1,15 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { MAX_WAVEFORM_PEAK } from '@earmark/contract/limits';
+
+import { getWaveformPeaks } from '@/playback/playback-queries';
 import type { Library } from '@/storage/library';
-import { openTestLibrary } from '@/test/test-library';
+import { listAccountFileNames, openTestLibrary } from '@/test/test-library';
 
 import { createFakeDocumentPicker } from '../../../../dev/mobile/fakes/fake-document-picker';
 import { importDocument } from './import-document';
-import { generateTone } from './test/audio-files';
+import { generateMedia, generateTone } from './test/audio-files';
 
 const FORMAT_DIRECTORY = join(__dirname, '../../../../../shared/corpus/formats');
 const MAX_ENCODER_PADDING_SEC = 0.1;
@@ -17,13 +20,6 @@ async function importBytes(library: Library, name: string, bytes: Uint8Array, op
   picker.setNextSelection([{ name, bytes }]);
   const [document] = await picker.pickDocuments();
   return importDocument(library, document, { folderId: null, platform: 'ios', ...options });
-}
-
-async function listStoredFiles({ fileStore, audioDirectory, temporaryDirectory }: Library) {
-  return [
-    ...(await fileStore.listFiles(audioDirectory)),
-    ...(await fileStore.listFiles(temporaryDirectory)),
-  ];
 }
 
 /** Imports each corpus file under its name in upper case. */
@@ -78,6 +74,32 @@ test('stores the bytes unchanged', async () => {
   expect(readFileSync(library.fileStore.getUri(recording.filePath)).equals(bytes)).toBe(true);
 });
 
+test('remuxes ADTS to M4A, in which Android can seek', async () => {
+  const library = await openTestLibrary();
+
+  const { id } = await importBytes(library, 'Talk.aac', generateTone('adts'));
+
+  expect(listAccountFileNames(library)).toEqual([`${id}.m4a`]);
+});
+
+test('keeps ADTS unchanged when a remux would drop its frames of a second format', async () => {
+  const library = await openTestLibrary();
+  const stereoBytes = generateMedia('sine=duration=2', ['-ac', '2', '-f', 'adts']);
+  const bytes = Buffer.concat([generateTone('adts'), stereoBytes]);
+
+  const recording = await importBytes(library, 'Talk.aac', bytes);
+
+  expect(readFileSync(library.fileStore.getUri(recording.filePath)).equals(bytes)).toBe(true);
+});
+
+test('gives a WAV file a waveform', async () => {
+  const library = await openTestLibrary();
+
+  const { id } = await importBytes(library, 'Talk.wav', generateTone('wav'));
+
+  expect(await getWaveformPeaks(library.database, id)).toContain(MAX_WAVEFORM_PEAK);
+});
+
 test('names the stored file by its content, not by the document name', async () => {
   const library = await openTestLibrary();
 
@@ -93,7 +115,7 @@ test('refuses a file that is not audio and keeps no copy', async () => {
     "isn't an audio file",
   );
 
-  expect(await listStoredFiles(library)).toEqual([]);
+  expect(listAccountFileNames(library)).toEqual([]);
 });
 
 test('keeps no copy when the row cannot be inserted', async () => {
@@ -102,7 +124,7 @@ test('keeps no copy when the row cannot be inserted', async () => {
 
   await expect(importBytes(library, 'Talk.mp3', generateTone('mp3'))).rejects.toThrow();
 
-  expect(await listStoredFiles(library)).toEqual([]);
+  expect(listAccountFileNames(library)).toEqual([]);
 });
 
 test('says how much storage is missing', async () => {

@@ -2,13 +2,14 @@ import fc from 'fast-check';
 
 import { createTestStorage, writeTestFile } from '@/test/test-library';
 
+import { findFirstMp3Frame } from './mp3-frames';
 import { probeAudioFile } from './probe-audio-file';
 import { generateMedia, generateTone } from './test/audio-files';
 
-async function probeBytes(bytes: Uint8Array) {
+async function probeBytes(bytes: Uint8Array, displayName?: string) {
   const storage = createTestStorage();
   await writeTestFile(storage, 'input', bytes);
-  return probeAudioFile(storage.fileStore, 'input');
+  return probeAudioFile(storage.fileStore, 'input', displayName);
 }
 
 test.each([
@@ -66,3 +67,46 @@ test.each([
     { seed: 1, numRuns: 40 },
   );
 });
+
+describe('a file with other bytes before its first MP3 frame', () => {
+  function generatePrefixedMp3(sampleRateHz = 44_100) {
+    const outputArguments = ['-id3v2_version', '0', '-write_xing', '0', '-f', 'mp3'];
+    const frames = generateMedia(`sine=duration=2:sample_rate=${sampleRateHz}`, outputArguments);
+    return Buffer.concat([Buffer.from('ICY 200 OK\r\n'.repeat(100)), frames]);
+  }
+
+  test.each([8000, 22_050, 44_100])('is MP3 audio at %i Hz', async (sampleRateHz) => {
+    expect(await probeBytes(generatePrefixedMp3(sampleRateHz), 'Radio.MP3')).toMatchObject({
+      extension: 'mp3',
+      durationSec: expect.closeTo(2, 0),
+    });
+  });
+
+  test('is not audio under the name of an archive', async () => {
+    expect(await probeBytes(generatePrefixedMp3(), 'Radio.tar')).toBeNull();
+  });
+});
+
+test('finds no MP3 frames in random bytes', () => {
+  fc.assert(
+    fc.property(fc.uint8Array({ minLength: 32_768, maxLength: 32_768 }), (bytes) => {
+      expect(findFirstMp3Frame(bytes)).toBe(-1);
+    }),
+    { seed: 1, numRuns: 20 },
+  );
+});
+
+test.each(['caf', 'ismv', 'wav'])(
+  'does not reject for %s with a damaged header',
+  async (formatName) => {
+    const bytes = generateTone(formatName);
+
+    await fc.assert(
+      fc.asyncProperty(fc.nat(120), fc.nat(255), async (offset, value) => {
+        const damagedBytes = Buffer.from(bytes).fill(value, offset, offset + 1);
+        await expect(probeBytes(damagedBytes)).resolves.toBeDefined();
+      }),
+      { seed: 1, numRuns: 60 },
+    );
+  },
+);

@@ -10,7 +10,9 @@ import { EndOfStreamError } from 'strtok3';
 
 import { type FileReader, type FileStore, runWithOpenFile } from '@/platform/file-store';
 
+import { getFileExtension } from './file-extension';
 import { createFileTokenizer } from './file-tokenizer';
+import { findFirstMp3Frame } from './mp3-frames';
 
 export interface AudioFileInfo {
   /** Without a dot. Store the file under it, because iOS selects its parser by extension. */
@@ -20,10 +22,15 @@ export interface AudioFileInfo {
   durationSec: number;
 }
 
+/** Android's player searches this far for the first frame of an MP3 file. */
+const MAX_MP3_PREFIX_BYTES = 32 * 1024;
+
 const INVALID_CONTENT_ERRORS = [
   CouldNotDetermineFileTypeError,
   EndOfStreamError,
   FieldDecodingError,
+  // A parser that trusts a damaged length field reads past its buffer.
+  RangeError,
   UnexpectedFileContentError,
   UnsupportedFileTypeError,
 ];
@@ -74,12 +81,33 @@ async function readFormat(reader: FileReader): Promise<IFormat | null> {
   }
 }
 
-/** Identifies the file at `path` from its bytes. Returns null when it contains no audio. */
+/** MP3 has no container, so a file that was cut from a stream can start with any bytes. */
+async function readMp3FormatAfterPrefix(reader: FileReader): Promise<IFormat | null> {
+  const prefixBytes = findFirstMp3Frame(await reader.readRange(0, MAX_MP3_PREFIX_BYTES));
+  if (prefixBytes < 0) {
+    return null;
+  }
+  return readFormat({
+    ...reader,
+    sizeBytes: reader.sizeBytes - prefixBytes,
+    readRange: (offsetBytes, lengthBytes) =>
+      reader.readRange(prefixBytes + offsetBytes, lengthBytes),
+  });
+}
+
+/**
+ * Identifies the file at `path` from its bytes. Returns null when it contains no audio.
+ * `displayName` only tells an MP3 file from an archive that contains one.
+ */
 export async function probeAudioFile(
   fileStore: FileStore,
   path: string,
+  displayName = path,
 ): Promise<AudioFileInfo | null> {
-  const format = await runWithOpenFile(fileStore.openReader(path), readFormat);
+  let format = await runWithOpenFile(fileStore.openReader(path), readFormat);
+  if (!format?.hasAudio && getFileExtension(displayName).toLowerCase() === 'mp3') {
+    format = await runWithOpenFile(fileStore.openReader(path), readMp3FormatAfterPrefix);
+  }
   if (!format?.hasAudio || format.container === undefined) {
     return null;
   }

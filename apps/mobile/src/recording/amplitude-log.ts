@@ -16,6 +16,12 @@ interface AmplitudeLog {
   getWaveformPeaks(): number[];
 }
 
+/** Converts amplitudes from 0 to 1 into waveform peaks, scaled to the loudest one. */
+export function scaleToPeaks(amplitudes: number[]): number[] {
+  const scale = MAX_WAVEFORM_PEAK / Math.max(MIN_FULL_SCALE_AMPLITUDE, ...amplitudes);
+  return amplitudes.map((amplitude) => Math.round(amplitude * scale));
+}
+
 export function createAmplitudeLog(): AmplitudeLog {
   const amplitudes: number[] = [];
 
@@ -47,8 +53,7 @@ export function createAmplitudeLog(): AmplitudeLog {
       const means = Array.from({ length: peakCount }, (_, index) =>
         getMeanAmplitude(index * step, (index + 1) * step),
       );
-      const scale = MAX_WAVEFORM_PEAK / Math.max(MIN_FULL_SCALE_AMPLITUDE, ...means);
-      return means.map((mean) => Math.round(mean * scale));
+      return scaleToPeaks(means);
     },
   };
 }

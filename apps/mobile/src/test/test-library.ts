@@ -1,6 +1,6 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { runWithOpenFile } from '@/platform/file-store';
 import { createId } from '@/storage/create-id';
@@ -53,4 +53,13 @@ export async function addTestRecording(
     createdAt: new Date(),
     ...overrides,
   });
+}
+
+/** Returns the name of every file under the library's account directory. */
+export function listAccountFileNames({ fileStore, audioDirectory }: Library): string[] {
+  const accountDirectory = dirname(fileStore.getUri(audioDirectory));
+  const entries = existsSync(accountDirectory)
+    ? readdirSync(accountDirectory, { recursive: true, withFileTypes: true })
+    : [];
+  return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
 }

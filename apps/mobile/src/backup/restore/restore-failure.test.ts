@@ -2,14 +2,13 @@ import fc from 'fast-check';
 
 import { createId } from '@/storage/create-id';
 import { recordings } from '@/storage/schema/recordings';
-import { openTestLibrary } from '@/test/test-library';
+import { listAccountFileNames, openTestLibrary } from '@/test/test-library';
 
 import { HEADER_ENTRY_NAME } from '../format/backup-header';
 import { getContentEntryName } from '../format/content-records';
 import { LIBRARY_ENTRY_NAME } from '../format/library-records';
 import { createPatternBytes } from '../test/sample-library';
 import {
-  countFiles,
   createSampleBackup,
   editJsonEntry,
   expectEmptyLibrary,
@@ -153,7 +152,7 @@ test('the next launch removes everything that a killed restore wrote', async () 
     jest.spyOn(target.database, 'transaction').mockImplementation(() => new Promise(onKilled));
     void restoreBytes(target, bytes);
   });
-  expect(await countFiles(target)).toBe(4);
+  expect(listAccountFileNames(target)).toHaveLength(4);
   expect(await target.database.$count(recordings)).toBe(0);
 
   await deleteStagedData(target);

@@ -8,7 +8,7 @@ import { getRecording, IS_LISTED_RECORDING, renameRecording } from '@/storage/re
 import { devices } from '@/storage/schema/devices';
 import { recordings } from '@/storage/schema/recordings';
 import { deletedVoiceprints, voiceprints } from '@/storage/schema/voiceprints';
-import { addTestRecording, openTestLibrary } from '@/test/test-library';
+import { addTestRecording, listAccountFileNames, openTestLibrary } from '@/test/test-library';
 import { addTestTranscript } from '@/test/test-transcript';
 import { saveTranscript } from '@/transcript/save-transcript';
 import { listVocabularyTerms, saveVocabularyTerm } from '@/vocabulary/vocabulary-rows';
@@ -20,7 +20,7 @@ import {
   markAsSynced,
   SAMPLE_DEVICE,
 } from '../test/sample-library';
-import { countFiles, createBackupBytes, dumpContent, restoreBytes } from '../test/test-backup';
+import { createBackupBytes, dumpContent, restoreBytes } from '../test/test-backup';
 
 let source;
 let target;
@@ -47,7 +47,7 @@ describe('recordings', () => {
 
     expect(result).toMatchObject({ restoredCount: 0, existingCount: 2 });
     expect(await dumpContent(target)).toEqual(await dumpContent(source));
-    expect(await countFiles(target)).toBe(await countFiles(source));
+    expect(listAccountFileNames(target)).toHaveLength(listAccountFileNames(source).length);
   });
 
   test("keeps the phone's own version of a recording", async () => {
@@ -221,6 +221,6 @@ describe('voiceprints', () => {
     }
 
     expect(await restoreSource()).toMatchObject({ omittedVoiceprintCount: 1 });
-    expect(await countFiles(target)).toBe(MAX_VOICEPRINT_COUNT);
+    expect(listAccountFileNames(target)).toHaveLength(MAX_VOICEPRINT_COUNT);
   });
 });

@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { sql } from 'drizzle-orm';
 import { Platform } from 'react-native';
 
 import type { FileReader, FileWriter } from '@/platform/file-store';
 import type { Library } from '@/storage/library';
-import { openTestLibrary } from '@/test/test-library';
+import { listAccountFileNames, openTestLibrary } from '@/test/test-library';
 
 import { computeWebCryptoSha256 } from '../../../../../dev/mobile/web-crypto-sha256';
 import { readEntryAt } from '../archive/archive-reader';
@@ -23,6 +23,7 @@ export const EXCLUDED_TABLE_NAMES = [
   'capture_sources',
   'deleted_voiceprints',
   'jobs',
+  'sample_captures',
   'server_resources',
   'staged_files',
   'staged_rows',
@@ -143,21 +144,11 @@ export async function dumpContent(library: Library) {
   return rowsByTableName;
 }
 
-/** Returns the number of files under the library's account directory. */
-export async function countFiles({ fileStore, audioDirectory }: Library): Promise<number> {
-  await fileStore.createDirectory(audioDirectory);
-  const entries = readdirSync(fileStore.getUri(`${audioDirectory}/..`), {
-    recursive: true,
-    withFileTypes: true,
-  });
-  return entries.filter((entry) => entry.isFile()).length;
-}
-
 export async function expectEmptyLibrary(library: Library): Promise<void> {
   for (const tableName of await listTableNames(library)) {
     expect(await library.database.values(sql`select * from ${sql.identifier(tableName)}`)).toEqual(
       [],
     );
   }
-  expect(await countFiles(library)).toBe(0);
+  expect(listAccountFileNames(library)).toHaveLength(0);
 }

@@ -41,7 +41,7 @@ test.each(PROTOCOL_NAMES)(
 
       const hashes = await phone.listContentHashes();
       expect(hashes).toEqual(expectedHashes.filter((hash) => hashes.includes(hash)));
-      expect(await phone.countStoredFiles()).toBe(hashes.length);
+      expect(phone.countStoredFiles()).toBe(hashes.length);
       expect(await phone.library.database.$count(syncedFiles)).toBe(hashes.length);
     }
     await phone.syncDevice();

@@ -64,14 +64,18 @@ export function importDeviceFile(
   options: DeviceImportOptions,
 ): Promise<Recording> {
   const { library, device, platform } = options;
+  let fingerprint: number;
   const source = {
     name: getBaseName(file),
     sizeBytes: file.sizeBytes,
-    saveToPath: (path: string) => downloadFile(file, path, options),
+    async saveToPath(path: string) {
+      await downloadFile(file, path, options);
+      // The import can remux the file, so this is the last point at which it has the device's bytes.
+      fingerprint = await computeLocalFingerprint(device, library.fileStore, path);
+    },
   };
 
   return importAudioFile(library, source, platform, async (fields) => {
-    const fingerprint = await computeLocalFingerprint(device, library.fileStore, fields.filePath);
     const now = new Date();
     return library.database.transaction(async (transaction) => {
       const recording = await insertRecording(transaction, {

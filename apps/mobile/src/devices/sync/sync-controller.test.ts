@@ -73,7 +73,7 @@ describe.each(PROTOCOL_NAMES)('a sync over the %s protocol', (protocol) => {
 
     expect(await phone.syncDevice()).toMatchObject({ phase: 'cancelled' });
     expect(await phone.listTitles()).toEqual(['REC001']);
-    expect(await phone.countStoredFiles()).toBe(1);
+    expect(phone.countStoredFiles()).toBe(1);
   });
 });
 
@@ -120,7 +120,7 @@ test('keeps no recording and no file when its SyncedFile cannot be inserted', as
   await phone.syncDevice();
 
   expect(await phone.listRecordings()).toEqual([]);
-  expect(await phone.countStoredFiles()).toBe(0);
+  expect(phone.countStoredFiles()).toBe(0);
 });
 
 test.each([

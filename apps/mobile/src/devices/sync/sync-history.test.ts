@@ -1,5 +1,7 @@
+import { generateTone } from '@/files/test/audio-files';
 import { recordings } from '@/storage/schema/recordings';
 
+import { createStandInFile } from '../../../../../dev/recorder/stand-in-device';
 import { pairDevice, unpairDevice } from '../device-pairing';
 import { createTestFile, PROTOCOL_NAMES } from '../test/test-device';
 import { pairTestDevice } from '../test/test-phone';
@@ -95,4 +97,12 @@ test('compares content within the first 2 MiB of a FlashAir file', async () => {
 
   expect(await phone.syncDevice()).toMatchObject({ importedCount: 0, failures: [] });
   expect(recorder.requests.at(-1).headers.range).toBe('bytes=2080768-2097151');
+});
+
+test('does not import an ADTS file again after remuxing it', async () => {
+  const { recorder, phone } = await pairTestDevice();
+  recorder.device.files = [createStandInFile('REC001.AAC', null, generateTone('adts'))];
+  await phone.syncDevice();
+
+  expect(await phone.syncDevice()).toMatchObject({ importedCount: 0, failures: [] });
 });

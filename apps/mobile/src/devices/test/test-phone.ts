@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { recordings } from '@/storage/schema/recordings';
-import { openTestLibrary } from '@/test/test-library';
+import { listAccountFileNames, openTestLibrary } from '@/test/test-library';
 
 import { createFakeLocalNetwork } from '../../../../../dev/mobile/fakes/fake-local-network';
 import { createFakeSecretStore } from '../../../../../dev/mobile/fakes/fake-secret-store';
@@ -48,11 +48,7 @@ export async function createTestPhone(address: string) {
       (await listRecordings()).map(({ filePath }) =>
         hashBytes(readFileSync(library.fileStore.getUri(filePath))),
       ),
-    async countStoredFiles() {
-      const audioPaths = await library.fileStore.listFiles(library.audioDirectory);
-      const temporaryPaths = await library.fileStore.listFiles(library.temporaryDirectory);
-      return audioPaths.length + temporaryPaths.length;
-    },
+    countStoredFiles: () => listAccountFileNames(library).length,
   };
 }
 
