@@ -1,10 +1,12 @@
 import { readdirSync } from 'node:fs';
 
 import { RequestError } from '@/api/request-error';
+import { createTestRecorder } from '@/recording/test/test-recorder';
 import { addTestRecording } from '@/test/test-library';
 import { createTestServices, type TestServices } from '@/test/test-services';
 
 import { TEST_EMAIL } from '../../../../dev/mobile/fakes/fake-account-server';
+import { FAKE_CAPTURE_DIRECTORY } from '../../../../dev/mobile/fakes/fake-audio-capture';
 import { createSessionManager } from './session-manager';
 
 async function signInWithRecording(services = createTestServices(), email = TEST_EMAIL) {
@@ -48,6 +50,17 @@ test("leaves none of the account's files or tokens on the phone", async () => {
 
   expect(listAccountPaths(services, account.user.id)).toEqual([]);
   expect([...services.secretStore.secrets.values()].join()).not.toContain(account.connection.token);
+});
+
+test('deletes the audio of a capture that was never saved', async () => {
+  const { services, sessionManager, account } = await signInWithRecording();
+  const { audioCapture, startPhoneRecording } = await createTestRecorder(account);
+  await startPhoneRecording();
+  await audioCapture.captureAudio(500);
+
+  await sessionManager.deleteAccount(account);
+
+  expect(await services.fileStore.listFiles(FAKE_CAPTURE_DIRECTORY)).toEqual([]);
 });
 
 test("keeps another account's data", async () => {

@@ -1,9 +1,11 @@
 import type { Session, User } from '@earmark/contract/account';
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { ApiConnection } from '@/api/api-client';
 import { getRefusal } from '@/api/request-error';
 import { deletePairingTokens } from '@/devices/pairing-tokens';
+import { logFailure } from '@/platform/log-failure';
 import type { Services } from '@/platform/services';
 import { eraseLibrary, type Library, openLibrary } from '@/storage/library';
 import { deleteAccountSettings } from '@/storage/settings';
@@ -33,16 +35,20 @@ export function createSessionManager(services: Services) {
   const accountDeletion = createAccountDeletion(services, wipeAccount);
   /** A library stays open after sign-out, so that a recording in progress can still be saved. */
   const librariesByUserId = new Map<string, Library>();
+  /** A library that is opened twice would not report the writes of its other connection. */
+  const libraryMutex = new Mutex();
 
   function getAccount(): Account | null {
     const state = store.getState();
     return state.status === 'signedIn' ? state.account : null;
   }
 
-  async function getLibrary(userId: string): Promise<Library> {
-    const library = librariesByUserId.get(userId) ?? (await openLibrary(services, userId));
-    librariesByUserId.set(userId, library);
-    return library;
+  function getLibrary(userId: string): Promise<Library> {
+    return libraryMutex.runExclusive(async () => {
+      const library = librariesByUserId.get(userId) ?? (await openLibrary(services, userId));
+      librariesByUserId.set(userId, library);
+      return library;
+    });
   }
 
   async function endSession(reason?: SignOutReason): Promise<void> {
@@ -59,7 +65,8 @@ export function createSessionManager(services: Services) {
   }
 
   async function openAccount({ token, user }: Session): Promise<void> {
-    const connection = { baseUrl: apiUrl, token, onUnauthorized: () => void expireToken(token) };
+    const onUnauthorized = () => void logFailure('Ending the expired session', expireToken(token));
+    const connection = { baseUrl: apiUrl, token, onUnauthorized };
     const library = await getLibrary(user.id);
     store.setState({ status: 'signedIn', account: { user, library, connection } }, true);
   }
@@ -97,12 +104,8 @@ export function createSessionManager(services: Services) {
 
   async function signOut({ connection }: Account): Promise<void> {
     await endSession();
-    await services
-      .createAccountApi(connection)
-      .revokeToken()
-      .catch((error: unknown) =>
-        console.warn('Revoking the token failed; it expires when unused', error),
-      );
+    // A token that cannot be revoked expires on the server.
+    await logFailure('Revoking the token', services.createAccountApi(connection).revokeToken());
   }
 
   async function updateUser(user: User): Promise<void> {

@@ -5,7 +5,7 @@ import { recordings } from '@/storage/schema/recordings';
 
 interface StorageUsage {
   recordingCount: number;
-  /** Audio, the recycle bin included, with voice samples and the database. */
+  /** Audio, the recycle bin included, with voiceprint samples and the database. */
   sizeBytes: number;
 }
 

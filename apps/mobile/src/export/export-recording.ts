@@ -9,6 +9,7 @@ import type { Library } from '@/storage/library';
 import type { Recording } from '@/storage/schema/recordings';
 import { listSegments } from '@/transcript/segment-rows';
 
+import { getExportDirectory } from './export-directory';
 import { buildFileName } from './file-name';
 import { formatMindMapOutline } from './mind-map-outline';
 import { loadSummaryDocument } from './summary-document';
@@ -56,7 +57,7 @@ export async function exportText(
 }
 
 async function prepareOutputPath(library: Library, recording: Recording, suffix: string) {
-  const outputDirectory = `${library.temporaryDirectory}/exports/${recording.id}`;
+  const outputDirectory = getExportDirectory(library, recording.id);
   await library.fileStore.createDirectory(outputDirectory);
   return `${outputDirectory}/${buildFileName(recording.title, suffix)}`;
 }

@@ -1,10 +1,15 @@
+import { readFileSync } from 'node:fs';
+
 import { subDays } from 'date-fns/subDays';
 
+import { exportFile } from '@/export/export-recording';
+import { createTestRecorder } from '@/recording/test/test-recorder';
 import { getRecording, saveWaveform } from '@/storage/recording-rows';
 import { answerReferences, answers } from '@/storage/schema/answers';
 import { bookmarks, recordings, waveforms } from '@/storage/schema/recordings';
 import { segments } from '@/storage/schema/transcripts';
 import { addTestRecording, openTestLibrary } from '@/test/test-library';
+import { addTestTranscript } from '@/test/test-transcript';
 import { saveTranscript } from '@/transcript/save-transcript';
 import { writeSpeakerSampleFiles } from '@/transcript/speaker-samples';
 
@@ -13,6 +18,7 @@ import {
   emptyRecycleBin,
   getDaysUntilPurge,
   listDeletedRecordings,
+  moveToRecycleBin,
   purgeExpiredRecordings,
   purgeRecordings,
   restoreRecordings,
@@ -92,16 +98,14 @@ test('purges the dependent rows and the answers that quote the recording', async
   await saveWaveform(database, recordingId, [50]);
   await database.insert(bookmarks).values({ recordingId, positionMs: 0 });
   await database.insert(answers).values({ id: 'answer', question: 'Who spoke?', createdAt: NOW });
-  await database
-    .insert(answerReferences)
-    .values({
-      ...segment,
-      answerId: 'answer',
-      number: 1,
-      recordingId,
-      segmentId: 'segment',
-      quote: 'Hello.',
-    });
+  await database.insert(answerReferences).values({
+    ...segment,
+    answerId: 'answer',
+    number: 1,
+    recordingId,
+    segmentId: 'segment',
+    quote: 'Hello.',
+  });
 
   await purgeRecordings(library, [recordingId]);
 
@@ -122,6 +126,39 @@ test('purges the speaker sample files', async () => {
   expect(await library.fileStore.hasFile(samplePath)).toBe(false);
 });
 
+test('purges the capture sources of a recording that was just saved', async () => {
+  const { library, recorder, audioCapture, startPhoneRecording } = await createTestRecorder();
+  await startPhoneRecording();
+  await audioCapture.captureAudio(1000);
+  const { id } = await recorder.stopRecording();
+  await moveToRecycleBin(library.database, [id], NOW);
+
+  await purgeRecordings(library, [id]);
+
+  expect(await library.fileStore.listFiles(library.audioDirectory)).toEqual([]);
+});
+
+test('purges the exported copies', async () => {
+  const library = await openTestLibrary();
+  const recording = await addTestRecording(library, { deletedAt: NOW });
+  const exportedPath = await exportFile(library, { renderToFile: jest.fn() }, recording, 'audio');
+
+  await purgeRecordings(library, [recording.id]);
+
+  expect(await library.fileStore.hasFile(exportedPath)).toBe(false);
+});
+
+test('leaves no purged text in the database file', async () => {
+  const library = await openTestLibrary();
+  const { id } = await addTestTranscript(library, ['The merger is secret.'], { deletedAt: NOW });
+
+  await purgeRecordings(library, [id]);
+  await library.close();
+
+  const databaseBytes = readFileSync(library.fileStore.getUri(`library-${library.userId}.db`));
+  expect(databaseBytes.includes('merger')).toBe(false);
+});
+
 describe('after an interrupted purge', () => {
   async function interruptPurge() {
     const library = await openTestLibrary();
@@ -137,6 +174,14 @@ describe('after an interrupted purge', () => {
     await restoreRecordings(library.database, [recording.id]);
 
     expect(await listRecordingIds(library.database, null)).toEqual([]);
+    expect(await listDeletedRecordings(library.database, 10)).toEqual([]);
+  });
+
+  test('deleting the recording again does not return it to the recycle bin', async () => {
+    const { library, recording } = await interruptPurge();
+
+    await moveToRecycleBin(library.database, [recording.id], NOW);
+
     expect(await listDeletedRecordings(library.database, 10)).toEqual([]);
   });
 

@@ -1,11 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { createTestStorage, openTestLibrary } from '@/test/test-library';
+
+import { FAKE_CAPTURE_DIRECTORY } from '../../../../dev/mobile/fakes/fake-audio-capture';
 import { createSampleRecorder } from './sample-recorder';
 import { probeDurationSec } from './test/adts-audio';
 import { createTestRecorder } from './test/test-recorder';
 
-async function createTestSampleRecorder() {
-  const phone = await createTestRecorder();
+async function createTestSampleRecorder(options = {}) {
+  const phone = await createTestRecorder(options);
   return { ...phone, ...createSampleRecorder({ ...phone, maxDurationSec: 30 }) };
 }
 
@@ -41,4 +44,16 @@ test('reports a busy microphone and leaves the recording its lock', async () => 
 
   expect(phone.store.getState().error.message).toContain('Another recording is in progress');
   expect(phone.microphone.isHeld()).toBe(true);
+});
+
+test('deletes the audio of a sample that a kill interrupted, at the next launch', async () => {
+  const storage = createTestStorage();
+  const library = await openTestLibrary(storage);
+  const { audioCapture, startSample } = await createTestSampleRecorder({ library });
+  await startSample();
+  await audioCapture.captureAudio(5000);
+
+  await openTestLibrary(storage, library.userId);
+
+  expect(await library.fileStore.listFiles(FAKE_CAPTURE_DIRECTORY)).toEqual([]);
 });

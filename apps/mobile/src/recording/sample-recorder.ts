@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
+import { eq } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AudioCapture, CaptureProgress, CaptureSession } from '@/platform/audio-capture';
 import { UserFacingError } from '@/platform/user-facing-error';
 import { createId } from '@/storage/create-id';
 import type { Library } from '@/storage/library';
+import { sampleCaptures } from '@/storage/schema/capture-sources';
 
 import { createAmplitudeLog } from './amplitude-log';
 import { getMaxCaptureSizeBytes } from './capture-limits';
@@ -44,12 +46,12 @@ const IDLE_STATE: SampleState = {
   error: null,
 };
 
-/** Records a short clip that is not a recording: it has no row and does not survive a restart. */
+/** Records a short clip that is not a recording: it does not survive a restart. */
 export function createSampleRecorder(
   options: SampleRecorderOptions,
 ): SampleCommands & { store: StoreApi<SampleState> } {
   const { library, microphone, audioCapture } = options;
-  const { fileStore, temporaryDirectory } = library;
+  const { database, fileStore, temporaryDirectory } = library;
   const maxDurationMs = options.maxDurationSec * 1000 - STOP_MARGIN_MS;
   const store = createStore(() => IDLE_STATE);
   const commandMutex = new Mutex();
@@ -80,6 +82,7 @@ export function createSampleRecorder(
         maxSizeBytes: await getMaxCaptureSizeBytes(fileStore),
         async registerOutput(path) {
           outputPath = path;
+          await database.insert(sampleCaptures).values({ filePath: path });
         },
         onProgress: handleProgress,
         onEnd: () => void runCommand(endCapture),
@@ -104,6 +107,7 @@ export function createSampleRecorder(
     }
     const fileStem = `${temporaryDirectory}/${createId()}`;
     await fileStore.moveFile(outputPath, `${fileStem}.aac`);
+    await database.delete(sampleCaptures).where(eq(sampleCaptures.filePath, outputPath));
     const sample = await convertAdtsFile(fileStore, `${fileStem}.aac`, fileStem);
     if (!sample) {
       throw new UserFacingError('Nothing was recorded. Please try again.');

@@ -35,6 +35,8 @@ function createDrizzleDatabase(executeQuery: AsyncRemoteCallback): Database {
 async function prepareConnection(connection: SqliteConnection): Promise<void> {
   try {
     await connection.executeStatement('PRAGMA journal_mode = WAL', []);
+    // Otherwise the text of a purged recording stays in the file's free pages.
+    await connection.executeStatement('PRAGMA secure_delete = ON', []);
     // A migration that rebuilds a table must not cascade into the table's dependents.
     await connection.executeStatement('PRAGMA foreign_keys = OFF', []);
     await migrateDatabase(connection, migrations);
