@@ -1,5 +1,9 @@
-import { MAX_SEGMENT_COUNT } from '@earmark/contract/limits';
-import type { SourceTranscript } from '@earmark/contract/segments';
+import { MAX_SEGMENT_COUNT, MAX_TRANSCRIPT_TEXT_LENGTH } from '@earmark/contract/limits';
+import {
+  getTotalTextLength,
+  type SourceSegment,
+  type SourceTranscript,
+} from '@earmark/contract/segments';
 import { eq } from 'drizzle-orm';
 
 import { UserFacingError } from '@/platform/user-facing-error';
@@ -25,6 +29,19 @@ export interface TranscriptSnapshot {
   getStartMs: (segmentId: string | undefined) => number | null;
 }
 
+function assertWithinLimits(sourceSegments: SourceSegment[]): void {
+  if (sourceSegments.length > MAX_SEGMENT_COUNT) {
+    throw new UserFacingError(
+      `This transcript has more than ${MAX_SEGMENT_COUNT} lines, which is the limit.`,
+    );
+  }
+  if (getTotalTextLength(sourceSegments) > MAX_TRANSCRIPT_TEXT_LENGTH) {
+    throw new UserFacingError(
+      `This transcript has more than ${MAX_TRANSCRIPT_TEXT_LENGTH} characters, which is the limit.`,
+    );
+  }
+}
+
 /** Reads a recording and its segments together, so that `transcriptVersion` describes the segments. */
 export function readTranscriptSnapshot(
   database: Database,
@@ -40,11 +57,7 @@ export function readTranscriptSnapshot(
     if (!recording || rows.length === 0) {
       throw new UserFacingError('There is no speech in this recording to work from.');
     }
-    if (rows.length > MAX_SEGMENT_COUNT) {
-      throw new UserFacingError(
-        `This transcript has more than ${MAX_SEGMENT_COUNT} lines, which is the limit.`,
-      );
-    }
+    assertWithinLimits(rows);
     const startMsById = new Map<string | undefined, number>(
       rows.map(({ id, startMs }) => [id, startMs]),
     );

@@ -45,6 +45,8 @@ export interface JobHandler {
   initialPhase?: JobActivity['phase'];
   /** A job does not start while a job of this kind is pending. */
   prerequisiteKind?: JobKind;
+  /** Queues a failed job again whenever the queue starts, for a kind that has no Retry button. */
+  retriesAtStart?: boolean;
 }
 
 /** A job whose kind has no handler stays queued. */

@@ -64,6 +64,18 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
     return updateJobStatus(database, handlers, jobId, { status: 'cancelled' });
   }
 
+  function retryJob(jobId: string) {
+    return updateJobStatus(database, handlers, jobId, { status: 'queued' });
+  }
+
+  async function retryJobsAtStart() {
+    for (const { id, kind, errorMessage } of await listJobs(database)) {
+      if (errorMessage !== null && handlers[kind]?.retriesAtStart) {
+        await retryJob(id);
+      }
+    }
+  }
+
   function storeActivity(job: Job, activity: JobActivity | null) {
     const { [job.id]: previousActivity, ...otherActivities } = store.getState().activitiesByJobId;
     store.setState({
@@ -183,10 +195,11 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
         conditions.subscribe(requestRelease),
       ];
       applyNetworkState();
+      retryJobsAtStart().catch(logQueueError);
     },
     stop: stopQueue,
     setInForeground: (isInForeground) => conditions.setState({ isInForeground }),
-    retryJob: (jobId) => updateJobStatus(database, handlers, jobId, { status: 'queued' }),
+    retryJob,
     cancelJob,
   };
 }

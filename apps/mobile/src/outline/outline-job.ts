@@ -7,7 +7,7 @@ import type { JobHandler } from '@/jobs/job-handler';
 import type { Database } from '@/storage/database';
 import { insertRows } from '@/storage/insert-rows';
 import { chapters, suggestedTitles } from '@/storage/schema/outlines';
-import { segments } from '@/storage/schema/transcripts';
+import { hasSegments } from '@/transcript/segment-rows';
 
 const EMPTY_OUTLINE: OutlineResponse = { suggestedTitle: null, chapters: [] };
 
@@ -27,9 +27,10 @@ async function saveOutline(transaction: Database, recordingId: string, outline: 
 
 /** Stores a recording's chapters and suggested title. */
 export const outlineJobHandler: JobHandler = {
+  retriesAtStart: true,
   async run({ job, library, aiEngine, signal, requestResult, commitResult }) {
     const recordingId = job.subjectId;
-    if ((await library.database.$count(segments, eq(segments.recordingId, recordingId))) === 0) {
+    if (!(await hasSegments(library.database, recordingId))) {
       await commitResult((transaction) => saveOutline(transaction, recordingId, EMPTY_OUTLINE));
       return;
     }
