@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 
+import { REQUEST_TIMEOUT_MS } from '@earmark/contract/limits';
 import { LIVE_CLOSE_CODES } from '@earmark/contract/live';
 
 import { registerCleanup } from '@/test/cleanups';
@@ -127,4 +128,18 @@ test('counts a silent connection as dropped within 10 s of audio, without timers
   }
 
   expect(onFailure.mock.calls).toEqual([['dropped']]);
+});
+
+test('gives up on a server that stays connected but does not finish after stop', async () => {
+  const { server, session, onFailure } = await openTestSession();
+  const [socket] = await once(server, 'connection');
+  await once(socket, 'message');
+  jest.useFakeTimers();
+  registerCleanup(jest.useRealTimers);
+
+  const finishPromise = session.finish();
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+  await finishPromise;
+
+  expect(onFailure).toHaveBeenCalledWith('dropped');
 });

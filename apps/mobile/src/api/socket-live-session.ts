@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '@earmark/contract/limits';
 import {
   LIVE_CLOSE_CODES,
   type LiveCommand,
@@ -97,9 +98,12 @@ export function openSocketLiveSession(
     async finish() {
       if (state !== 'ended') {
         sendCommand({ type: 'stop' });
+        // A server that answers pings but never finishes would keep the recorder saving forever.
+        const timer = setTimeout(() => endSession(getConnectionFailure()), REQUEST_TIMEOUT_MS);
         await new Promise<void>((resolve) => {
           resolveFinish = resolve;
         });
+        clearTimeout(timer);
       }
     },
   };
