@@ -8,6 +8,7 @@ const WEDNESDAY = new Date(2027, 0, 6, 23, 30);
 
 test.each([
   [' Tomorrow ', '2027-01-07'],
+  ['6 January', '2027-01-06'],
   ['monday', '2027-01-11'],
   ['12 March', '2027-03-12'],
   ['March 12th, 2028', '2028-03-12'],
@@ -21,8 +22,8 @@ test('refuses a date whose day and month are ambiguous', () => {
   expect(() => parseDueDate('03/04/2027', WEDNESDAY)).toThrow('month as a word');
 });
 
-test('refuses text that names no day', () => {
-  expect(() => parseDueDate('soonish', WEDNESDAY)).toThrow('Enter a day');
+test.each(['soonish', 'in 9999 years', 'in 999999 years'])('refuses "%s"', (text) => {
+  expect(() => parseDueDate(text, WEDNESDAY)).toThrow('Enter a day');
 });
 
 test('reads back any date that it formats', () => {
