@@ -59,3 +59,16 @@ test('stacks topics in spoken order', () => {
     topics.sort((left, right) => left.top - right.top).map((layout) => layout.node.label),
   ).toEqual(['First', 'Second']);
 });
+
+test('limits the root to four lines', () => {
+  const root = {
+    id: 'root',
+    recordingId: 'recording',
+    parentId: null,
+    label: 'Long title '.repeat(7),
+    order: 0,
+    startMs: null,
+  };
+
+  expect(layOutMindMap([root], new Set())).toMatchObject([{ lineCount: 4 }]);
+});

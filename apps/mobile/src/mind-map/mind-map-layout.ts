@@ -11,6 +11,8 @@ export const LABEL_PADDING = 10;
 export const COLUMN_GAP = 28;
 
 const ROOT_WIDTH = 116;
+/** The root repeats the recording's title, so a long one is truncated. */
+const MAX_ROOT_LINE_COUNT = 4;
 const NODE_WIDTH = 210;
 const ROW_GAP = 10;
 /** Slightly above the system fonts' average, so that the estimated line count is never too low. */
@@ -52,7 +54,8 @@ function estimateLineCount(label: string, textWidth: number): number {
 function measureNode({ data, depth, children }: HierarchyNode<MindMapNode>) {
   const width = depth === 0 ? ROOT_WIDTH : NODE_WIDTH;
   const trailingWidth = depth > 0 && children ? TOUCH_TARGET_SIZE : LABEL_PADDING;
-  const lineCount = estimateLineCount(data.label, width - LABEL_PADDING - trailingWidth);
+  const fullLineCount = estimateLineCount(data.label, width - LABEL_PADDING - trailingWidth);
+  const lineCount = depth === 0 ? Math.min(fullLineCount, MAX_ROOT_LINE_COUNT) : fullLineCount;
   const height = Math.max(TOUCH_TARGET_SIZE, lineCount * LABEL_LINE_HEIGHT + LABEL_PADDING * 1.5);
   return { node: data, depth, width, height, lineCount, childCount: children?.length ?? 0 };
 }
