@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 const wordListSchema = z.array(z.object({ word: z.string(), count: z.number() }));
 
-export interface EnglishWord {
+interface EnglishWord {
   /** Occurrences in the 51 million words of SUBTLEX-US, a corpus of film subtitles. */
   occurrenceCount: number;
   isUsuallyCapitalized: boolean;

@@ -16,7 +16,7 @@ export interface ModelSession {
   computeEmbedding(readSamples: ReadSamples): Promise<Float32Array>;
 }
 
-export interface SpeechModels {
+interface SpeechModels {
   /** Once `signal` aborts, the session's queued work rejects without running. */
   createSession(signal: AbortSignal): ModelSession;
 }
