@@ -14,18 +14,20 @@ const REPORTING_TERMS = createTermSet(`
 
 /** Words that are a subject in "When is the meeting?", but only the setting of a summary request. */
 const SETTING_TERMS = createTermSet(`
-  agree agreement answer conclude conclusion conversation debate decide decision disagree give group
+  agree agreement answer choose conclude conclusion conversation debate decide decision disagree give group
   idea key main make meeting member memo opinion overview participant people point present propose
   recommend recording reply respond suggest summary takeaway team topic view
 `);
 
 /** Words for the kind of answer, which the answer itself seldom says: "We launch on Friday". */
-const ANSWER_KIND_TERMS = createTermSet('amount date day name number reason size time');
+const ANSWER_KIND_TERMS = createTermSet(
+  'amount current date day name new next number ready reason size time',
+);
 
 const ACTION_PHRASE_PATTERN =
   /\b(?:action (?:items?|points?)|next steps?|to ?dos|to ?do(?: list| ?$)|follow ups)\b/g;
 const FACT_PATTERN = /^(?:when|where|who|how (?:much|many|long))\b/;
-const DECISION_PATTERN = /\b(?:decid|decision|agree|conclu)/;
+const DECISION_PATTERN = /\b(?:decid|decision|agree|conclu|choose|chose)/;
 const OVERVIEW_PATTERN =
   /\b(?:say\b|summar|recap|overview|about|discuss|(?:key|main) points|topics|takeaways|what happened|think|opinion|explain|describe|recommend|suggest|said|talk)/;
 

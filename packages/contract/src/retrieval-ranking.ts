@@ -4,7 +4,6 @@ import type { SourceSegment } from './segments';
 
 /** The time over which a keyword's influence on nearby segments falls by a factor of e. */
 const CONTEXT_DECAY_MS = 120_000;
-const CONTEXT_WEIGHT = 1;
 export const SYNONYM_WEIGHT = 0.6;
 const NAMED_SPEAKER_FACTOR = 1.6;
 const PHRASE_FACTOR = 1.2;
@@ -12,17 +11,16 @@ const PHRASE_FACTOR = 1.2;
 const OPENING_FACTOR = 0.65;
 const OPENING_DURATION_MS = 120_000;
 const LENGTH_EXPONENT = 0.1;
-/** The share of its score that a segment loses by being adjacent to one already selected. */
-const REDUNDANCY_PENALTY = 0.5;
 
-interface ScoredSegment<Segment = SourceSegment> {
+export interface RankedSegment<Segment = SourceSegment> {
   segment: Segment;
   score: number;
-}
-
-export interface RankedSegment<Segment = SourceSegment> extends ScoredSegment<Segment> {
   /** How often each of the query's keywords occurs in the segment's own text. */
   keywordCounts: number[];
+  /** How often each occurs in and around the segment, discounted by distance. */
+  nearbyCounts: number[];
+  /** Whether two consecutive keywords are also consecutive in the segment. */
+  hasPhrase: boolean;
 }
 
 /** Returns `segments` by recording, then in spoken order. */
@@ -55,22 +53,24 @@ export function countKeyword({ term, synonyms }: QueryKeyword, terms: string[]):
   return terms.filter((candidate) => candidate === term).length + (hasSynonym ? SYNONYM_WEIGHT : 0);
 }
 
-/** Returns a multiplier for the signs of relevance other than keyword counts. */
-function rateSegment(
-  { keywords, speakerLabels, intent }: Query,
-  segment: SourceSegment,
-  terms: string[],
-): number {
+function hasKeywordPair({ keywords }: Query, terms: string[]): boolean {
   const termText = ` ${terms.join(' ')} `;
-  const hasPhrase = keywords
+  return keywords
     .slice(1)
     .some(({ term }, index) => termText.includes(` ${keywords[index]?.term ?? ''} ${term} `));
+}
+
+/** Returns a multiplier for the signs of relevance other than keywords. */
+function rateSegment(
+  { speakerLabels, intent }: Query,
+  segment: SourceSegment,
+  termCount: number,
+): number {
   const isInOpening = intent !== 'fact' && segment.startMs < OPENING_DURATION_MS;
   return (
     ((speakerLabels.includes(segment.speakerLabel) ? NAMED_SPEAKER_FACTOR : 1) *
-      (hasPhrase ? PHRASE_FACTOR : 1) *
       (isInOpening ? OPENING_FACTOR : 1)) /
-    (terms.length + 1) ** LENGTH_EXPONENT
+    (termCount + 1) ** LENGTH_EXPONENT
   );
 }
 
@@ -95,6 +95,7 @@ export function rankSegments<Segment extends SourceSegment>(
   return entries
     .map(({ segment, terms }) => {
       const keywordCounts: number[] = [];
+      const nearbyCounts: number[] = [];
       let score = 0;
       for (const { keyword, weight, matches } of keywordStatistics) {
         const ownCount = countKeyword(keyword, terms);
@@ -102,32 +103,13 @@ export function rankSegments<Segment extends SourceSegment>(
           (total, match) => total + match.count * getProximity(segment, match.segment),
           0,
         );
-        score += weight * (saturateCount(ownCount) + CONTEXT_WEIGHT * saturateCount(nearbyCount));
+        score += weight * (saturateCount(ownCount) + saturateCount(nearbyCount));
         keywordCounts.push(ownCount);
+        nearbyCounts.push(nearbyCount);
       }
-      return { segment, score: score * rateSegment(query, segment, terms), keywordCounts };
+      const hasPhrase = hasKeywordPair(query, terms);
+      score *= rateSegment(query, segment, terms.length) * (hasPhrase ? PHRASE_FACTOR : 1);
+      return { segment, score, keywordCounts, nearbyCounts, hasPhrase };
     })
     .sort((left, right) => right.score - left.score);
-}
-
-/** Returns up to `count` of `candidates`, best first, preferring those from different passages. */
-export function selectDiverse<Candidate extends ScoredSegment>(
-  candidates: Candidate[],
-  count: number,
-): Candidate[] {
-  const selectedCandidates: Candidate[] = [];
-  let remaining = candidates.map((candidate) => ({ candidate, score: candidate.score }));
-  while (remaining.length > 0 && selectedCandidates.length < count) {
-    const best = remaining.reduce((left, right) =>
-      right.score > left.score ? right : left,
-    ).candidate;
-    selectedCandidates.push(best);
-    remaining = remaining
-      .filter(({ candidate }) => candidate !== best)
-      .map(({ candidate, score }) => {
-        const redundancy = REDUNDANCY_PENALTY * getProximity(candidate.segment, best.segment);
-        return { candidate, score: Math.min(score, candidate.score * (1 - redundancy)) };
-      });
-  }
-  return selectedCandidates;
 }

@@ -50,7 +50,13 @@ test('ranks a rare keyword above a common one', async () => {
 test('includes the reply to a matching question', async () => {
   const texts = ['When does the lease end?', 'Let me check.', 'In March.'];
 
-  expect(await retrieveTexts('When does the lease end?', [...texts, FILLER_TEXT])).toEqual(texts);
+  expect(await retrieveTexts('When does the lease end?', [FILLER_TEXT, ...texts])).toEqual(texts);
+});
+
+test('includes a correction that follows the best match after other remarks', async () => {
+  const texts = ['The demo is on Monday.', FILLER_TEXT, FILLER_TEXT, 'Make that Tuesday.'];
+
+  expect(await retrieveTexts('When is the demo?', texts)).toContain('Make that Tuesday.');
 });
 
 test('finds the words of a speaker whose name is never spoken', async () => {

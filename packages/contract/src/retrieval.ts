@@ -6,7 +6,7 @@ import {
   type TermMatch,
 } from './retrieval-passages';
 import { parseQuestion, type Query, type QuestionIntent } from './retrieval-query';
-import { rankSegments, selectDiverse, SYNONYM_WEIGHT } from './retrieval-ranking';
+import { rankSegments, SYNONYM_WEIGHT } from './retrieval-ranking';
 import { extractTerms } from './retrieval-terms';
 import { foldSearchText } from './search-text';
 import type { SourceSegment } from './segments';
@@ -16,6 +16,8 @@ const CUE_IMPORTANCE = 0.2;
 const REPLY_SEGMENT_COUNT = 2;
 /** The best matches bring their next segment, which often continues with "It is…" or "They…". */
 const CONTINUED_MATCH_COUNT = 3;
+/** Spare room goes to what follows the best matches, which may settle or correct them. */
+const SPARE_FOLLOWING_COUNT = 10;
 
 /** What to search for when a question has no subject of its own. */
 const INTENT_CUES: Record<QuestionIntent, string[]> = {
@@ -92,7 +94,23 @@ function rankByKeywords(
       keywordCounts.some((count) => count > 0) ||
       (query.speakerLabels.includes(segment.speakerLabel) && extractTerms(segment.text).length > 1),
   );
-  return selectDiverse(matches, MAX_ASK_SEGMENT_COUNT).map(({ segment }) => segment);
+  return matches.map(({ segment }) => segment);
+}
+
+/** Returns `match` and the `followingCount` segments after it, in spoken order. */
+function listPassage(
+  match: PositionedSegment,
+  followingCount: number,
+  segments: PositionedSegment[],
+): PositionedSegment[] {
+  return segments
+    .filter(
+      ({ recordingId, position }) =>
+        position >= match.position &&
+        position <= match.position + followingCount &&
+        recordingId === match.recordingId,
+    )
+    .sort((left, right) => left.position - right.position);
 }
 
 /** Returns the best matches, each followed by the reply to it if it asks a question. */
@@ -103,16 +121,15 @@ function selectWithReplies(
   const selectedSegments = rankedSegments.slice(0, MAX_ASK_SEGMENT_COUNT).flatMap((match, rank) => {
     const continuationCount = rank < CONTINUED_MATCH_COUNT ? 1 : 0;
     const followingCount = /[?？؟]/.test(match.text) ? REPLY_SEGMENT_COUNT : continuationCount;
-    return loadedSegments
-      .filter(
-        ({ recordingId, position }) =>
-          position >= match.position &&
-          position <= match.position + followingCount &&
-          recordingId === match.recordingId,
-      )
-      .sort((left, right) => left.position - right.position);
+    return listPassage(match, followingCount, loadedSegments);
   });
-  return Array.from(new Set(selectedSegments)).slice(0, MAX_ASK_SEGMENT_COUNT);
+  const spareSegments = rankedSegments
+    .slice(0, CONTINUED_MATCH_COUNT)
+    .flatMap((match) => listPassage(match, SPARE_FOLLOWING_COUNT, loadedSegments));
+  return Array.from(new Set([...selectedSegments, ...spareSegments])).slice(
+    0,
+    MAX_ASK_SEGMENT_COUNT,
+  );
 }
 
 /**

@@ -32,6 +32,12 @@ test.each([
   ["Ana: If the tests pass, I'll deploy the fix.", 'Deploy the fix if the tests pass', 'Ana'],
   ["Ana: The invoice is ready. I'll send it to Ben.", 'Send the invoice to Ben', 'Ana'],
   ['Ana: We need to renew the domain.', 'Renew the domain', undefined],
+  ["Ana: Omar's going to order the cards.", 'Order the cards', 'Omar'],
+  ['Ana: I asked Jim to water the plants.', 'Water the plants', 'Jim'],
+  ['Ana: Mike asked me to renew the certificate.', 'Renew the certificate', 'Ana'],
+  ["Ana: I promised Sarah I'd review the draft.", 'Review the draft', 'Ana'],
+  ["Ana: I'm supposed to bring the snacks.", 'Bring the snacks', 'Ana'],
+  ['Ana: Priya is handling the photos.', 'Handle the photos', 'Priya'],
   ['Remind me to water the plants.', 'Water the plants', undefined],
   ["Don't forget to renew the passport.", 'Renew the passport', undefined],
   ['I need to call the landlord.', 'Call the landlord', undefined],
@@ -52,6 +58,9 @@ test.each([
   'Can you hear me?',
   'Test results are late.',
   "I'll do it.",
+  'Went to the gym today.',
+  "Let's look at the diagram.",
+  "I can't promise that I'll finish the quote this week.",
 ])('finds no task in "%s"', (line) => {
   expect(findActionItems([line])).toEqual([]);
 });
@@ -59,6 +68,8 @@ test.each([
 test.each([
   ["I'll send the contract by Friday.", 'Send the contract by Friday', '2027-01-08'],
   ["Tomorrow I'll call the bank.", 'Call the bank tomorrow', '2027-01-07'],
+  ['Pay the rent by the fifteenth.', 'Pay the rent by the fifteenth', '2027-01-15'],
+  ['Get a blood test tomorrow.', 'Get a blood test tomorrow', '2027-01-07'],
   ['The essay is due on Monday.', 'The essay is due on Monday', '2027-01-11'],
 ])('finds the due date in "%s"', (line, text, dueDate) => {
   expect(findActionItems([line])).toMatchObject([{ text, dueDate }]);
@@ -99,6 +110,29 @@ test('quotes the remark that a bare promise responds to', () => {
   ).toMatchObject([
     { text: 'Look into it: “The nightly build fails on Windows.”', assigneeName: 'Ben' },
   ]);
+});
+
+test('gives each of two joined tasks its own due date', () => {
+  expect(
+    findActionItems(['I need to call Bob on Sunday and pay the rent by the 12th.']),
+  ).toMatchObject([
+    { text: 'Call Bob on Sunday', dueDate: '2027-01-10' },
+    { text: 'Pay the rent by the 12th', dueDate: '2027-01-12' },
+  ]);
+});
+
+test('takes the date that the assignee offers in place of the requested one', () => {
+  const lines = ['Ana: Can you send the mockups today?', 'Ben: No, but I can do it tomorrow.'];
+
+  expect(findActionItems(lines)).toMatchObject([
+    { text: 'Send the mockups tomorrow', dueDate: '2027-01-07' },
+  ]);
+});
+
+test('assigns a refused request to the speaker who then volunteers', () => {
+  const lines = ['Ana: Ben, can you book the room?', "Ben: Sorry, I can't.", "Chloe: I'll do it."];
+
+  expect(findActionItems(lines)).toMatchObject([{ assigneeName: 'Chloe' }]);
 });
 
 test('drops a request that is refused', () => {

@@ -15,11 +15,15 @@ import {
   startOfDay,
 } from 'date-fns';
 
+import { ORDINAL } from '../statements/date-phrases';
 import { MONTH_WORDS } from '../statements/vocabulary';
 
 const LOCAL_DATE_TIME_LENGTH = 'yyyy-mm-ddThh:mm'.length;
 const PERIOD_END_PATTERN = /\bend of (?:the |this )?(next )?(day|week|month|quarter|year)\b/i;
-const DAY_OF_MONTH_PATTERN = /\b(?:by|on|before|due) the (\d\d?)(?:st|nd|rd|th)(?=[.,]|$| at\b)/i;
+const DAY_OF_MONTH_PATTERN = new RegExp(
+  `\\b(?:by|on|before|due) the (${ORDINAL})(?=[.,]|$| at\\b)`,
+  'i',
+);
 /** chrono also accepts abbreviations, and so finds dates in "sun cream" and "the money". */
 const CALENDAR_WORD_PATTERN = new RegExp(
   `\\d|day|tomorrow|tonight|week|month|this |${[...MONTH_WORDS].join('|')}`,
@@ -54,7 +58,12 @@ function resolvePeriodEnd(text: string, today: Date): Date | undefined {
 }
 
 function resolveDayOfMonth(text: string, today: Date): Date | undefined {
-  const dayOfMonth = Number(DAY_OF_MONTH_PATTERN.exec(text)?.[1]);
+  const ordinal = DAY_OF_MONTH_PATTERN.exec(text)?.[1];
+  // chrono reads an ordinal such as "fifteenth" only beside a month.
+  const dayOfMonth = ordinal && casual.parseDate(`January ${ordinal}`)?.getDate();
+  if (!dayOfMonth) {
+    return undefined;
+  }
   const date = setDate(addMonths(today, dayOfMonth < today.getDate() ? 1 : 0), dayOfMonth);
   return date.getDate() === dayOfMonth ? date : undefined;
 }

@@ -3,20 +3,21 @@ import { createWordSet } from '@earmark/contract/retrieval-terms';
 import { joinNormalForms, type Word } from '../statements/statement';
 import { createAlternation, createCuePattern } from '../statements/vocabulary';
 
-export const RESPONSIBILITY = '(?:in charge of|responsible for)';
+export const RESPONSIBILITY = '(?:in charge of|responsible for|taking care of|handling)';
 
 /** Words between a trigger and the task's verb. */
 export const TASK_PADDING_PATTERN = new RegExp(
   `^(?:${createAlternation(`
     just, also, please, probably, maybe, perhaps, definitely, certainly, really, then, now, first,
     quickly, still, all, both, try (?:to|and), go (?:ahead )?and, have to, need to, be able to,
-    remember to, make sure to
+    remember to, make sure to, do is(?: just)?(?: to)?
   `)} )+`,
 );
 
 /** "The report is due on Monday", "The count has to be finished by Friday" */
 export const PASSIVE_TASK_PATTERN = createCuePattern(`
-  (?:is|are) due(?! to), (?:(?:ha(?:s|ve)|needs?) to|must) be (?:\\w+ed|done|sent|paid|ready|written)
+  (?:is|are) due(?! to), (?:(?:ha(?:s|ve)|needs?) to|must) be (?:\\w+ed|done|sent|paid|ready|written),
+  needs (?!\\w*thing)\\w+ing
 `);
 
 /** Verbs of work that is done away from the conversation. */
@@ -33,7 +34,7 @@ const TASK_VERBS = createWordSet(`
 /** Phrasal verbs that describe such work, though their first word alone does not. */
 const TASK_PHRASE_PATTERN = new RegExp(
   `^${createAlternation(`
-    look (?:at|into|up|over|for), (?:talk|speak) (?:to|with), get (?:back|in touch|a quote), pick (?:\\S+ )?up,
+    look (?:at|into|up|over|for), (?:talk|speak) (?:to|with), get (?:back|in touch|a quote|you), pick (?:\\S+ )?up,
     put together, drop (?:\\S+ )?off, mock up, come up with, take (?:care of|a look), let \\S+ know, sort out, think about, make sure,
     get together, see (?:if|whether)
   `)}\\b`,
@@ -45,12 +46,12 @@ export const NON_TASK_PATTERN = new RegExp(
     be(?! in touch), have(?! a look| (?:an?|another) (?:\\S+ )?(?:meeting|call|discussion)|.* (?:ready|done)),
     need, want, like, love, know, see(?! if| whether| about), say, mean, guess, think(?! about| of), believe,
     agree, assume, suppose, imagine, hope, feel, hear, understand, notice, remember, forget, admit,
-    bet, seem, become, happen, cost, depend, end up, lose, wait, stop, continue, note, realize,
+    wonder, receive, do what, bet, seem, become, happen, cost, depend, end up, lose, wait, stop, continue, note, realize,
     mention, skip, thank, welcome, repeat, introduce(?! \\S+ to), explain, describe, elaborate, interrupt, excuse,
     (?:show|tell|ask|give|take|walk) you, tell (?:me|us), talk(?! to| with), speak(?! to| with),
-    (?:start|begin)(?: off| out)?(?: with| by|$), kick off, move on, turn (?:\\S+ )?over to, finish up, figure that, try (?:do|not), learn, cover(?! for), stand by, work (?:with|on) that, get (?:started|going|to|into|there),
-    go (?:on|ahead|back|with|for|into|first), come(?! up with), look like, wrap up, find that, call it,
-    (?:close|end|open|start|finish) (?:the|this) meeting, hand over to, take (?:\\S+ ){1,2}(?:minutes|hours|days|weeks|months)
+    (?:start|begin)(?: off| out)?(?: with| by|$), kick off, move on, turn (?:\\S+ ){0,2}over to, finish up, figure that, try (?:do|not), learn, cover(?! for), stand by, work (?:with|on) that, get (?:started|going|to|into|there),
+    go (?:to (?:\\S+ )?next|on|ahead|back|with|for|into|first), come(?! up with), look like, make (?:it|that), enjoy, wrap up, write (?:down th(?:is|at)|th(?:is|at) down), (?:start|put) you on, find that, call it,
+    (?:call|close|end|open|start|finish) th(?:e|is|at) meeting, hand over to, take (?:\\S+ ){1,2}(?:minutes|hours|days|weeks|months)
   `)}\\b`,
 );
 

@@ -5,7 +5,7 @@ import { createCuePattern, isNegation } from '../statements/vocabulary';
 import { findResponsibleParty, findTrailingName, formatAssigneeName } from './assignees';
 import { hasDeadline, PASSIVE_TASK_PATTERN } from './task-cues';
 import { findImperatives, findTriggers, type TaskOwner, type TriggerMatch } from './task-triggers';
-import { appendOpeningPhrase, isTaskPhrase, normalizeTask } from './task-wording';
+import { appendPhrase, isTaskPhrase, normalizeTask } from './task-wording';
 
 const NAMED_ADDRESSEE_STRENGTH = 2.5;
 /** A name that is not a speaker's may be a company or a product, as in "Acme will lose money". */
@@ -16,7 +16,7 @@ const MAX_TIME_PHRASE_WORD_COUNT = 6;
 /** "I wonder whether we should" and "before we can" take no task on. */
 const EMBEDDING_PATTERN = createCuePattern(`
   (?:if|whether|when|what|how|why|where|which|who|before|after|unless|do|did|does)$, doubt, wonder,
-  suppose, imagine
+  suppose, imagine, so that$, (?:you|they|people) say
 `);
 
 /** A clause that proposes, requests or accepts a task. */
@@ -65,7 +65,7 @@ function nameSubject(
 /** Keeps a condition or a time that came before the trigger, as in "Tomorrow I'll call". */
 function addOpeningPhrase(mention: TaskMention, wordsBefore: Word[]): TaskMention {
   const phrase = wordsBefore.filter((word) => !mention.name.includes(word));
-  const words = endsMidPhrase(phrase) ? mention.words : appendOpeningPhrase(mention.words, phrase);
+  const words = endsMidPhrase(phrase) ? mention.words : appendPhrase(mention.words, phrase);
   if (/^(?:if|once|when|unless|as soon as)\b/.test(joinNormalForms(phrase))) {
     return { ...mention, words, strength: mention.strength - CONDITION_PENALTY };
   }

@@ -1,9 +1,10 @@
-import type { Statement } from '../statements/statement';
+import { matchPhrase, type Statement, type Word } from '../statements/statement';
 import { createCuePattern } from '../statements/vocabulary';
 import type { TaskMention } from './task-mentions';
 
 const ACCEPTANCE_PATTERN = createCuePattern(`
-  i(?:'ll| will| can) (?!not )(?:\\w+ ){1,3}?(?:it|that|this|them|those), will do, i'm on it,
+  i(?:'ll| will| can) (?!not )(?:\\w+ ){1,3}?(?:it|them|those|th(?:at|is)(?! (?:week|month|morning|afternoon|evening))),
+  will do, i will$, (?:i'm |^)on it,
   leave (?:it|that) (?:to|with) me
 `);
 const CONSENT_PATTERN = /^(?:sure|yes|yeah|yep|okay|ok|of course|no problem|absolutely)\b/;
@@ -13,8 +14,18 @@ const REFUSAL_PATTERN =
 const DEADLINE_REMARK_PATTERN =
   /^(?:(?:It|That|This)(?:'s| is) due|(?:The d|D)eadline is|By(?: \S+){1,5}\.$)/;
 
-export function isRefused(statement: Statement, replies: Statement[]): boolean {
-  return statement.isQuestion && REFUSAL_PATTERN.test(replies[0]?.cueText ?? '');
+function isVolunteering({ cueText }: Statement): boolean {
+  return ACCEPTANCE_PATTERN.test(cueText);
+}
+
+/** Whether the first reply turns a request down. "No, but I can do it tomorrow" does not. */
+export function isRefused(statement: Statement, [reply]: Statement[]): boolean {
+  return (
+    statement.isQuestion &&
+    reply !== undefined &&
+    REFUSAL_PATTERN.test(reply.cueText) &&
+    !isVolunteering(reply)
+  );
 }
 
 /** Returns the reply in which another speaker takes on a task that has no owner yet. */
@@ -27,10 +38,12 @@ export function findAcceptance(
     return undefined;
   }
   const hasConsent = statement.isQuestion && CONSENT_PATTERN.test(replies[0]?.cueText ?? '');
-  return (
-    replies.find(({ cueText }) => ACCEPTANCE_PATTERN.test(cueText)) ??
-    (hasConsent ? replies[0] : undefined)
-  );
+  return replies.find(isVolunteering) ?? (hasConsent ? replies[0] : undefined);
+}
+
+/** Returns the words of `acceptance` that can set a deadline: "tomorrow" in "Not today, but I can do it tomorrow". */
+export function listDeadlineWords({ words }: Statement): Word[] {
+  return matchPhrase(words, ACCEPTANCE_PATTERN)?.wordsAfter ?? words;
 }
 
 /** Returns `nextStatement` if it only adds a deadline, as "It's due on Friday" does. */

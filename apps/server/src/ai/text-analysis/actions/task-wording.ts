@@ -1,4 +1,5 @@
 import { findNounPhrases } from '../analysis/key-phrases';
+import { listDates } from '../statements/date-phrases';
 import {
   endsMidPhrase,
   isFiniteVerb,
@@ -14,7 +15,7 @@ import {
   joinNormalForms,
   type Word,
 } from '../statements/statement';
-import { isNegation } from '../statements/vocabulary';
+import { isNegation, MONTH_WORDS } from '../statements/vocabulary';
 import { isKnownWord } from '../statements/word-frequency';
 import {
   hasDeadline,
@@ -92,13 +93,13 @@ export function isTaskPhrase(words: Word[]): boolean {
 }
 
 /** Turns "Tomorrow" and "call Bob." into "call Bob tomorrow". */
-export function appendOpeningPhrase(task: Word[], phrase: Word[]): Word[] {
+export function appendPhrase(task: Word[], phrase: Word[]): Word[] {
   return [
     ...task.slice(0, -1),
     ...task.slice(-1).map(removeClosingPunctuation),
     ...phrase.map((word, index) => {
-      const isWeekday = /^(?!today).+day$/.test(word.normal);
-      return index === 0 && !isWeekday ? { ...word, text: word.text.toLowerCase() } : word;
+      const isName = /^(?!today).+day$/.test(word.normal) || MONTH_WORDS.has(word.normal);
+      return index === 0 && !isName ? { ...word, text: word.text.toLowerCase() } : word;
     }),
   ];
 }
@@ -124,4 +125,30 @@ export function resolveObject(task: Word[], precedingWords: Word[]): Word[] {
     ...antecedent.map(removeClosingPunctuation),
     ...remainingWords,
   ];
+}
+
+/** Returns `task` with `newDate` in place of its date, or unchanged unless it has exactly one. */
+export function replaceDate(task: Word[], newDate: Word[]): Word[] {
+  const [date, ...otherDates] = listDates(task);
+  if (!date || otherDates.length > 0) {
+    return task;
+  }
+  return appendPhrase(
+    task.filter((word) => !date.includes(word)),
+    newDate,
+  );
+}
+
+/** Splits "call Bob today and pay the rent by Friday" into tasks that each have a deadline. */
+export function splitDatedTasks(task: Word[]): Word[][] {
+  const andIndex = task.findIndex(
+    ({ normal }, index) =>
+      normal === 'and' &&
+      startsWithTaskVerb(task.slice(index + 1)) &&
+      hasDeadline(task.slice(0, index)) &&
+      hasDeadline(task.slice(index + 1)),
+  );
+  return andIndex < 0
+    ? [task]
+    : [task.slice(0, andIndex), ...splitDatedTasks(task.slice(andIndex + 1))];
 }

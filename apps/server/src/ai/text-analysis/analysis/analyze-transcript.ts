@@ -5,6 +5,7 @@ import { extractEnglishStatements } from '../statements/english-statements';
 import { extractGenericStatements } from '../statements/generic-statements';
 import type { Statement } from '../statements/statement';
 import { createNotes, type Note } from './notes';
+import { findRevisions, type Revisions } from './revisions';
 import { computeTermWeights, type TermWeights } from './term-weights';
 import { findTopics, type Topic } from './topics';
 
@@ -25,6 +26,7 @@ export interface TranscriptAnalysis {
   isShort: boolean;
   speakerLabels: string[];
   statements: Statement[];
+  revisions: Revisions;
   /** The statements that can stand alone as lines, in spoken order. */
   notes: Note[];
   termWeights: TermWeights;
@@ -48,13 +50,15 @@ export function analyzeTranscript(
   const termWeights = computeTermWeights(
     words.filter(({ text }) => !nameParts.has(text.replace(/\p{P}$/u, ''))),
   );
+  const revisions = findRevisions(language === 'en' ? statements : []);
   return {
     language,
     wordCount: words.length,
     isShort: words.length <= MAX_SHORT_WORD_COUNT,
     speakerLabels,
     statements,
-    notes: createNotes(statements, speakerLabels.length > 1),
+    revisions,
+    notes: createNotes(statements, revisions, speakerLabels.length > 1),
     termWeights,
     topics: findTopics(statements, termWeights, language),
   };

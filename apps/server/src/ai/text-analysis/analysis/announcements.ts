@@ -1,8 +1,8 @@
 import { formatPhrase } from '../statements/note-text';
 import {
   countLeadingWords,
-  joinNormalForms,
   listTerms,
+  matchPhrase,
   type Statement,
   type Word,
 } from '../statements/statement';
@@ -38,10 +38,9 @@ export function isAnnouncement(statement: Statement): boolean {
 }
 
 function listWordsAfterCue(statement: Statement): Word[] {
-  const text = joinNormalForms(statement.words);
-  const cue = TOPIC_CUE_PATTERN.exec(text);
+  const cue = matchPhrase(statement.words, TOPIC_CUE_PATTERN);
   if (cue) {
-    return statement.words.slice(text.slice(0, cue.index + cue[0].length).split(' ').length);
+    return cue.wordsAfter;
   }
   return isSpokenHeading(statement) ? statement.words : [];
 }

@@ -1,14 +1,8 @@
-import { isSubjectPronoun } from '../statements/grammar';
-import {
-  endsWithPause,
-  isNoun,
-  joinNormalForms,
-  type Statement,
-  type Word,
-} from '../statements/statement';
+import { isSubjectPronoun, opensClause } from '../statements/grammar';
+import { isNoun, joinNormalForms, type Statement, type Word } from '../statements/statement';
 import { createCuePattern, isNumber } from '../statements/vocabulary';
-
 import { isAnnouncement } from './announcements';
+import { countWordingDefects } from './wording-defects';
 
 /** Greetings and talk about the conversation itself. */
 const SMALL_TALK_PATTERN = createCuePattern(`
@@ -16,7 +10,8 @@ const SMALL_TALK_PATTERN = createCuePattern(`
   goodbye, bye, my name is, how are you, hear me, see my screen, (?:next|this|last) slide, sorry,
   let's (?:get started|begin|start|wrap up|see), that's (?:all|it), see you, any (?:other )?questions,
   you can see, sounds (?:good|great), i don't know, i'm not sure, good question, excuse me, stand by,
-  question comes from
+  question comes from, i(?:'ll| will) (?:now|first), turn (?:\\S+ ){1,2}over to,
+  (?:two|three|four|five) (?:main )?(?:points|parts|things)$
 `);
 
 const IMPORTANCE_PATTERN = createCuePattern(`
@@ -24,26 +19,14 @@ const IMPORTANCE_PATTERN = createCuePattern(`
   decided, agreed, deadline, found, shows?, because, means, recommend, need to, should
 `);
 
+const AMOUNT_PATTERN = /[$€£%]|\b(?:percent|dollars|euros?)\b/i;
+/** A remark about oneself or the listener is seldom a point of the whole recording. */
+const PERSONAL_PATTERN = /\b(?:i|my|your?)\b/i;
+
 const MAX_UNPENALIZED_WORD_COUNT = 26;
 const VAGUE_WORD_PATTERN =
   /^(?:things?|stuff|something|anything|whatever|like|maybe|just|here|bit|kind|sort|guess|say|okay|ok|well|one|think)$/;
 const PRONOUN_PATTERN = /^(?:i|me|you|it|this|that|these|those|they|them|he|she)(?:'\w+)?$/;
-
-/** Counts word pairs that occur twice, the trace of a restart that was not repaired. */
-function countRepeatedPairs(words: Word[]): number {
-  const pairs = words.slice(1).map((word, index) => `${words[index]?.normal ?? ''} ${word.normal}`);
-  return pairs.length - new Set(pairs).size;
-}
-
-/** Counts clauses that start straight after a noun, the trace of missing punctuation. */
-function countRunOns(words: Word[]): number {
-  return words.filter(
-    ({ normal }, index) =>
-      /^(?:it|(?:it|there|that|let)'s|(?:we|it|you|i)'ll|so)$/.test(normal) &&
-      isNoun(words[index - 1]) &&
-      !endsWithPause(words[index - 1]),
-  ).length;
-}
 
 function multiplyFactors(adjustments: [factor: number, count: number | boolean][]): number {
   return adjustments.reduce((product, [factor, count]) => product * factor ** Number(count), 1);
@@ -53,10 +36,7 @@ function multiplyFactors(adjustments: [factor: number, count: number | boolean][
 export function rateWording(words: Word[]): number {
   const countWords = (isCounted: (word: Word) => boolean) => words.filter(isCounted).length;
   return multiplyFactors([
-    [0.55, countWords(({ isDoubtful }) => isDoubtful)],
-    [0.55, words.some(({ text }) => /[—…]$/.test(text))],
-    [0.7, countRunOns(words)],
-    [0.75, countRepeatedPairs(words)],
+    [0.5, countWordingDefects(words)],
     [0.8, countWords(({ normal }) => VAGUE_WORD_PATTERN.test(normal))],
     [0.88, countWords(({ normal }) => PRONOUN_PATTERN.test(normal))],
     [0.85, Math.max(0, countWords(isSubjectPronoun) - 1)],
@@ -66,7 +46,7 @@ export function rateWording(words: Word[]): number {
 
 /** Returns a multiplier around 1: higher for a definite claim, lower for small talk or poor wording. */
 export function rateStatement(statement: Statement): number {
-  const { words, cueText } = statement;
+  const { text, words, cueText } = statement;
   // Only English statements have cue text.
   if (cueText === '') {
     return 1;
@@ -76,6 +56,9 @@ export function rateStatement(statement: Statement): number {
     multiplyFactors([
       [1.25, IMPORTANCE_PATTERN.test(cueText)],
       [1.25, words.some(({ normal }) => normal !== 'one' && isNumber(normal))],
+      [1.25, AMOUNT_PATTERN.test(text)],
+      [0.8, PERSONAL_PATTERN.test(text)],
+      [0.8, !opensClause(words)],
       [0.1, SMALL_TALK_PATTERN.test(joinNormalForms(words))],
       [0.2, isAnnouncement(statement)],
       [0.3, !words.some((word) => isNoun(word) && word.term !== undefined)],

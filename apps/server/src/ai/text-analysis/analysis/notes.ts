@@ -1,22 +1,29 @@
 import type { SourceSegment } from '@earmark/contract/segments';
 import type { LineReference } from '@earmark/contract/summaries';
 
+import { matchDate } from '../statements/date-phrases';
+import { opensQuestion } from '../statements/grammar';
 import { isShortAnswer } from '../statements/replies';
-import { hasTag, listTerms, type Statement } from '../statements/statement';
+import { hasTag, isNoun, listTerms, type Statement } from '../statements/statement';
 import { isAnnouncement } from './announcements';
+import { statesDecision } from './decisions';
 import { rateStatement } from './note-quality';
+import type { Revisions } from './revisions';
 
 const MAX_NOTE_WORD_COUNT = 48;
 const MAX_PAIRED_WORD_COUNT = 32;
+const MAX_TERSE_REPLY_TERM_COUNT = 2;
 /** A line of two sentences is a last resort beside one that stands alone. */
 const PAIRED_EMPHASIS = 0.8;
+/** The statement after a supposition holds only under it. */
+const SUPPOSITION_PATTERN = /^(?:Suppose|Imagine|Assume|Let's (?:say|suppose|imagine|assume)) /;
 
 /** A line that a reader can understand without the transcript. */
 export interface Note {
   text: string;
   statement: Statement;
   statementIndex: number;
-  /** `statement`, preceded by the one that its pronoun refers to if it has one. */
+  /** `statement`, preceded by the one that it refers to, answers or corrects, if any. */
   sources: Statement[];
   segments: SourceSegment[];
   terms: string[];
@@ -43,32 +50,52 @@ function canStandAlone(statement: Statement): boolean {
   );
 }
 
-/** "How many people are on the team?" "About forty." */
-function isFactualReply(reply: Statement, question: Statement): boolean {
+/** Whether `statement` is a dated phrase that needs no verb: "Dentist appointment on Tuesday." */
+function isAppointment(statement: Statement): boolean {
+  const subject = matchDate(statement.words)?.wordsBefore ?? [];
+  return subject.length > 0 && subject.every(isNoun) && isShortAnswer(statement);
+}
+
+function isClearQuestion(statement: Statement): boolean {
   return (
-    question.isQuestion &&
-    question.isWellFormed &&
-    !question.isDependent &&
-    /^(?:Wh|How)/.test(question.text) &&
-    listTerms(question.words).length > 1 &&
-    question.speakerLabel !== reply.speakerLabel &&
-    !reply.isQuestion &&
-    isShortAnswer(reply) &&
-    reply.words.some((word) => hasTag(word, 'NUM', 'PROPN'))
+    statement.isQuestion &&
+    statement.isWellFormed &&
+    !statement.isDependent &&
+    opensQuestion(statement.words) &&
+    listTerms(statement.words).length > 0
   );
+}
+
+/** Whether `reply` gives a fact that means little without `question`, as "About forty" does. */
+function completesQuestion(reply: Statement, question: Statement): boolean {
+  if (!isClearQuestion(question) || question.speakerLabel === reply.speakerLabel) {
+    return false;
+  }
+  const questionTerms = listTerms(question.words);
+  const replyTerms = listTerms(reply.words);
+  const repeatsSubject = replyTerms.some((term) => questionTerms.includes(term));
+  const hasFact = reply.words.some((word) => hasTag(word, 'NUM', 'PROPN')) || statesDecision(reply);
+  const isSelfContained =
+    canStandAlone(reply) && (repeatsSubject || replyTerms.length > MAX_TERSE_REPLY_TERM_COUNT);
+  return hasFact && isShortAnswer(reply) && !isSelfContained;
 }
 
 /** Returns the statements needed to understand `statement`, or none if it cannot be made clear. */
 function findSources(statement: Statement, previousStatement: Statement | undefined): Statement[] {
-  if (canStandAlone(statement)) {
-    return [statement];
+  if (statement.isQuestion || SUPPOSITION_PATTERN.test(statement.text)) {
+    return [];
   }
-  if (previousStatement && isFactualReply(statement, previousStatement)) {
+  if (previousStatement && completesQuestion(statement, previousStatement)) {
     return [previousStatement, statement];
+  }
+  if (
+    (canStandAlone(statement) || isAppointment(statement)) &&
+    !SUPPOSITION_PATTERN.test(previousStatement?.text ?? '')
+  ) {
+    return [statement];
   }
   const isExplainedByPrevious =
     statement.isWellFormed &&
-    !statement.isQuestion &&
     previousStatement?.speakerLabel === statement.speakerLabel &&
     (canStandAlone(previousStatement) || isAnnouncement(previousStatement)) &&
     listTerms(previousStatement.words).length > 1 &&
@@ -76,9 +103,16 @@ function findSources(statement: Statement, previousStatement: Statement | undefi
   return isExplainedByPrevious ? [previousStatement, statement] : [];
 }
 
-/** Names the speaker when `text` says "I", which would otherwise refer to nobody. */
-export function attributeText(text: string, speakerLabel: string): string {
-  return speakerLabel && /\b(?:I|[Mm]y|me)\b/.test(text) ? `${speakerLabel}: ${text}` : text;
+/** Joins `parts` into one line, naming each speaker if it says "I", which would refer to nobody. */
+export function attributeText(parts: Pick<Statement, 'text' | 'speakerLabel'>[]): string {
+  const isFirstPerson = parts.some(({ text }) => /\b(?:I|[Mm]y|me)\b/.test(text));
+  return parts
+    .map(({ text, speakerLabel }, index) =>
+      isFirstPerson && speakerLabel && speakerLabel !== parts[index - 1]?.speakerLabel
+        ? `${speakerLabel}: ${text}`
+        : text,
+    )
+    .join(' ');
 }
 
 export function createNote(
@@ -103,15 +137,30 @@ export function createNote(
   };
 }
 
-export function createNotes(statements: Statement[], hasSeveralSpeakers: boolean): Note[] {
+/** Omits what was withdrawn, and shows a corrected statement only with its correction. */
+export function createNotes(
+  statements: Statement[],
+  revisions: Revisions,
+  hasSeveralSpeakers: boolean,
+): Note[] {
+  const sourcesByCorrection = new Map(
+    [...revisions]
+      .filter(([, { kind }]) => kind === 'correction')
+      .map(([target, { statement }]) => [
+        statement,
+        canStandAlone(target) ? [target, statement] : [],
+      ]),
+  );
   return statements.flatMap((statement, statementIndex) => {
-    const sources = findSources(statement, statements[statementIndex - 1]);
-    if (sources.length === 0 || listTerms(statement.words).length === 0) {
+    const sources =
+      sourcesByCorrection.get(statement) ?? findSources(statement, statements[statementIndex - 1]);
+    const isOutdated = sources.some(
+      (source) => revisions.has(source) && revisions.get(source)?.statement !== statement,
+    );
+    if (sources.length === 0 || isOutdated || listTerms(statement.words).length === 0) {
       return [];
     }
     const note = createNote(sources, statement, statementIndex);
-    return hasSeveralSpeakers
-      ? { ...note, text: attributeText(note.text, statement.speakerLabel) }
-      : note;
+    return hasSeveralSpeakers ? { ...note, text: attributeText(sources) } : note;
   });
 }

@@ -7,7 +7,7 @@ const MIN_QUALITY = 0.3;
 const MIN_TERM_COUNT = 2;
 const DUPLICATE_TERM_SHARE = 0.75;
 /** Added to a note's word count so that very short notes do not win on density alone. */
-const LENGTH_PRIOR = 8;
+const LENGTH_PRIOR = 16;
 
 export function scoreNote(
   { terms, wordCount, quality, emphasis }: Note,

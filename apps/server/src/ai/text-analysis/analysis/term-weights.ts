@@ -6,6 +6,8 @@ export type TermWeights = ReadonlyMap<string, number>;
 /** Keeps a single mention in a short memo from looking far more frequent than it is. */
 const PRIOR_WORD_COUNT = 500;
 const MIN_LOG_RATIO = 0.2;
+/** Above 1, a recurring subject outweighs several rare words of an aside. */
+const COUNT_EXPONENT = 1.5;
 
 function getTagWeight(word: Word): number {
   if (isNoun(word)) {
@@ -27,7 +29,10 @@ export function computeTermWeights(words: Word[]): TermWeights {
     Array.from(totals, ([term, { count, tagWeight }]) => {
       const expectedCount = (words.length + PRIOR_WORD_COUNT) * getEverydayProbability(term);
       const logRatio = Math.max(MIN_LOG_RATIO, Math.log(count / expectedCount));
-      return [term, (tagWeight / count) * Math.log(1 + count) * Math.sqrt(logRatio)];
+      return [
+        term,
+        (tagWeight / count) * Math.log(1 + count) ** COUNT_EXPONENT * Math.sqrt(logRatio),
+      ];
     }),
   );
 }

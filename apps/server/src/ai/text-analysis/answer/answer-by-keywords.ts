@@ -9,11 +9,10 @@ import { extractTerms } from '@earmark/contract/retrieval-terms';
 
 import { findTasks, formatTask, type Task } from '../actions/action-items';
 import type { TranscriptAnalysis } from '../analysis/analyze-transcript';
-
+import { findDecisions } from '../analysis/decisions';
 import { isAdjacent } from '../statements/replies';
 import { endsWithPause, joinNormalForms, type Statement } from '../statements/statement';
-import { findDecisions } from '../summary/decisions';
-import { countNewTerms, createAnswerLine, findAnswerStatements } from './answer-candidates';
+import { countNewTerms, createAnswerLine, findCurrentAnswer } from './answer-candidates';
 import { type AnswerTypeTest, createAnswerTypeTest } from './expected-answers';
 import { sumKeywordWeights } from './keyword-weights';
 import { rankRelevantSegments } from './relevant-segments';
@@ -92,12 +91,15 @@ function createCandidate(
   { query, analysis, hasAnswerType, decisions, requests }: AnswerContext,
 ): Candidate | undefined {
   const relevance = passage.score * rateMatch(analysis.statements, index, query);
-  const statements = findAnswerStatements(analysis.statements, index, hasAnswerType, query);
+  const statements = findCurrentAnswer(analysis, index, hasAnswerType, query);
   const request = requests.find(({ statement }) => statement === match);
   const isFact = query.intent === 'fact';
 
   // "Fix it by Friday (Ben)" says more than the request or the "Sure" that follows it.
-  if (request && !(match.isQuestion && statements.some(hasAnswerType))) {
+  const isAnsweredByAcceptance =
+    match.isQuestion &&
+    statements.some((reply) => reply === request?.acceptance && hasAnswerType(reply));
+  if (request && !isAnsweredByAcceptance) {
     const isDirect = [match, request.acceptance ?? match].some(hasAnswerType);
     const line = { text: formatTask(request), segments: request.segments };
     return {

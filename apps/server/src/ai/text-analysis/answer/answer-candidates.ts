@@ -1,23 +1,30 @@
 import type { Query } from '@earmark/contract/retrieval-query';
 
+import type { TranscriptAnalysis } from '../analysis/analyze-transcript';
 import { isAnnouncement } from '../analysis/announcements';
+import { statesDecision } from '../analysis/decisions';
 import { attributeText } from '../analysis/notes';
 import { capitalizeText, truncateText } from '../statements/note-text';
 import { isAdjacent, listFollowing, listReplies } from '../statements/replies';
 import { listTerms, type Statement } from '../statements/statement';
+import { isNegation } from '../statements/vocabulary';
 import type { AnswerTypeTest } from './expected-answers';
 import type { AnswerLine } from './render-answer';
 
 const MAX_STATEMENT_LENGTH = 320;
 const MAX_CONTEXT_WORD_COUNT = 25;
 const MAX_REPLY_STATEMENT_COUNT = 3;
+const MAX_TOPIC_STATEMENT_COUNT = 10;
 const YES_OR_NO_PATTERN = /^(?:yes|yeah|yep|no|nope|not yet|sure|absolutely)\b/;
 
-/** Counts the terms that `statements` add to the question's own. An announcement adds none. */
+/** Counts the terms and negations that `statements` add to the question's own. An announcement adds none. */
 export function countNewTerms(statements: Statement[], { keywords }: Query): number {
   const claims = statements.filter((statement) => !isAnnouncement(statement));
-  const terms = listTerms(claims.flatMap(({ words }) => words));
-  return terms.filter((term) => !keywords.some((keyword) => keyword.term === term)).length;
+  const words = claims.flatMap((claim) => claim.words);
+  const newTerms = listTerms(words).filter(
+    (term) => !keywords.some((keyword) => keyword.term === term),
+  );
+  return newTerms.length + words.filter(({ normal }) => isNegation(normal)).length;
 }
 
 /** Returns the reply to the spoken question at `index`: any "Yes" or "No", and its substance. */
@@ -48,11 +55,19 @@ function isContext(neighbour: Statement, match: Statement): boolean {
   );
 }
 
+/** Returns the first decision in the topic that the statement at `index` announces. */
+function findTopicDecision(statements: Statement[], index: number): Statement | undefined {
+  const following = listFollowing(statements, index, MAX_TOPIC_STATEMENT_COUNT);
+  const nextTopicOffset = following.findIndex(isAnnouncement);
+  return following.slice(0, nextTopicOffset < 0 ? undefined : nextTopicOffset).find(statesDecision);
+}
+
 /**
  * Returns the statements that answer a question which matched the statement at `index`: the reply
- * if that is a spoken question, and otherwise itself, with a neighbour that completes it.
+ * to a spoken question, the decision on an announced topic, and otherwise the statement itself,
+ * with a neighbour that completes it.
  */
-export function findAnswerStatements(
+function findAnswerStatements(
   statements: Statement[],
   index: number,
   hasAnswerType: AnswerTypeTest,
@@ -61,6 +76,10 @@ export function findAnswerStatements(
   const [previous, match, next] = [statements[index - 1], statements[index], statements[index + 1]];
   if (!match || match.isQuestion) {
     return findReply(statements, index, hasAnswerType);
+  }
+  const decision = isAnnouncement(match) ? findTopicDecision(statements, index) : undefined;
+  if (decision) {
+    return [decision];
   }
   if (match.isDependent && previous && isAdjacent(previous, match) && isContext(previous, match)) {
     return [previous, match];
@@ -74,6 +93,20 @@ export function findAnswerStatements(
     (isInSameSegment && hasAnswerType(next)) ||
     countNewTerms([match], query) === 0;
   return isCompletedByNext ? [match, next] : [match];
+}
+
+/** Returns the answer to the match at `index`, followed by whatever later cancels or corrects it. */
+export function findCurrentAnswer(
+  { statements, revisions }: TranscriptAnalysis,
+  index: number,
+  hasAnswerType: AnswerTypeTest,
+  query: Query,
+): Statement[] {
+  const answer = findAnswerStatements(statements, index, hasAnswerType, query);
+  const revisingStatements = answer.flatMap(
+    (statement) => revisions.get(statement)?.statement ?? [],
+  );
+  return [...new Set([...answer, ...revisingStatements])];
 }
 
 /** Restores the "Yes" or "No" that a statement's text omits as a lead-in. */
@@ -91,9 +124,12 @@ export function createAnswerLine(
   isReply: boolean,
   hasSeveralSpeakers: boolean,
 ): AnswerLine {
-  const text = statements.map((statement) => formatStatement(statement, isReply)).join(' ');
+  const parts = statements.map((statement) => ({
+    text: formatStatement(statement, isReply),
+    speakerLabel: hasSeveralSpeakers ? statement.speakerLabel : '',
+  }));
   return {
-    text: hasSeveralSpeakers ? attributeText(text, statements[0]?.speakerLabel ?? '') : text,
+    text: attributeText(parts),
     segments: [...new Set(statements.flatMap(({ segments }) => segments))],
   };
 }

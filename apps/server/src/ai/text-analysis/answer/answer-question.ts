@@ -7,7 +7,7 @@ import { findTasks, formatTask } from '../actions/action-items';
 import { analyzeTranscript, type TranscriptAnalysis } from '../analysis/analyze-transcript';
 import { selectNotes } from '../analysis/select-notes';
 import { getStopWords, guessLanguage } from '../statements/stop-words';
-import { findDecisions } from '../summary/decisions';
+import { findDecisions } from '../analysis/decisions';
 import { answerByKeywords } from './answer-by-keywords';
 import { type AnswerLine, renderAnswer } from './render-answer';
 

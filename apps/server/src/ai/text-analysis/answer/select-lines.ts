@@ -1,4 +1,4 @@
-import { selectDiverse } from '@earmark/contract/retrieval-ranking';
+import { getProximity } from '@earmark/contract/retrieval-ranking';
 import type { SourceSegment } from '@earmark/contract/segments';
 
 import { rateWording } from '../analysis/note-quality';
@@ -14,6 +14,8 @@ const FRAGMENT_CLARITY = 0.6;
 const DEPENDENT_CLARITY = 0.85;
 const MIN_QUOTED_CLARITY = 0.75;
 const WORDING_EXPONENT = 0.25;
+/** The share of its score that a segment loses by being adjacent to one already selected. */
+const REDUNDANCY_PENALTY = 0.5;
 
 export interface Candidate {
   segment: SourceSegment;
@@ -39,6 +41,25 @@ export function rateClarity(statements: Statement[], isReply: boolean): number {
   );
 }
 
+/** Returns up to `count` of `candidates`, best first, preferring those from different passages. */
+function selectDiverseCandidates(candidates: Candidate[], count: number): Candidate[] {
+  const selectedCandidates: Candidate[] = [];
+  let remaining = candidates.map((candidate) => ({ candidate, score: candidate.score }));
+  while (remaining.length > 0 && selectedCandidates.length < count) {
+    const best = remaining.reduce((left, right) =>
+      right.score > left.score ? right : left,
+    ).candidate;
+    selectedCandidates.push(best);
+    remaining = remaining
+      .filter(({ candidate }) => candidate !== best)
+      .map(({ candidate, score }) => {
+        const redundancy = REDUNDANCY_PENALTY * getProximity(candidate.segment, best.segment);
+        return { candidate, score: Math.min(score, candidate.score * (1 - redundancy)) };
+      });
+  }
+  return selectedCandidates;
+}
+
 /** Returns a candidate for each of the most relevant segments, with that segment's clearest line. */
 function selectCandidates(candidates: Candidate[], minScoreShare: number): Candidate[] {
   const rankedCandidates = candidates.toSorted((left, right) => right.score - left.score);
@@ -61,7 +82,7 @@ function selectCandidates(candidates: Candidate[], minScoreShare: number): Candi
       distinctCandidates.push({ segment, score, line, clarity, isDirect });
     }
   }
-  return selectDiverse(distinctCandidates, MAX_LINE_COUNT);
+  return selectDiverseCandidates(distinctCandidates, MAX_LINE_COUNT);
 }
 
 function formatLines(quotedCandidates: Candidate[], candidates: Candidate[]): AnswerLine[] {

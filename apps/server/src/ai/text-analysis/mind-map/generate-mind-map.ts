@@ -36,8 +36,8 @@ function createLeaf({ text, statement }: Detail): MindMapBranch {
   };
 }
 
-/** Returns the topic's best short sentences, then key phrases that they leave out. */
-function selectDetails(topic: Topic, notes: Note[]): Detail[] {
+/** Returns the topic's best short sentences, then key phrases that they and `topicLabels` leave out. */
+function selectDetails(topic: Topic, notes: Note[], topicLabels: string[]): Detail[] {
   const topicNotes = listTopicNotes(notes, topic);
   const shortNotes = topicNotes.filter(
     ({ text, quality, terms }) =>
@@ -56,7 +56,8 @@ function selectDetails(topic: Topic, notes: Note[]): Detail[] {
   const usedTerms = new Set(sentences.flatMap(({ terms }) => terms));
   const phrases = selectDistinctPhrases(
     topic.keyPhrases.filter(
-      ({ terms, count, firstStatement }) =>
+      ({ text, terms, count, firstStatement }) =>
+        !topicLabels.includes(capitalizeText(text)) &&
         count >= (terms.length > 1 ? MIN_PHRASE_MENTION_COUNT : MIN_SINGLE_WORD_MENTION_COUNT) &&
         firstStatement.isWellFormed &&
         !terms.some((term) => usedTerms.has(term)),
@@ -75,10 +76,11 @@ function selectDetails(topic: Topic, notes: Note[]): Detail[] {
 export function generateMindMap(request: MindMapRequest): MindMapResponse {
   const { topics, notes, statements } = analyzeTranscript(request);
   const candidates = [...notes, ...findIdeaQuestions(statements)];
+  const topicLabels = topics.map(({ label }) => label);
   const branches = topics.map((topic) => ({
     label: topic.label,
     segmentId: topic.statements[0]?.segments[0]?.id,
-    children: selectDetails(topic, candidates).map(createLeaf),
+    children: selectDetails(topic, candidates, topicLabels).map(createLeaf),
   }));
   // A recording without a noun has no topic, so its opening words stand under the root.
   const openingLeaves = statements

@@ -1,5 +1,12 @@
 import { endsMidPhrase, isFiniteVerb, isSubjectPronoun, opensClause } from './grammar';
-import { countLeadingWords, endsWithPause, hasTag, joinNormalForms, type Word } from './statement';
+import {
+  countLeadingWords,
+  endsWithPause,
+  hasTag,
+  isNoun,
+  joinNormalForms,
+  type Word,
+} from './statement';
 import { createCuePattern } from './vocabulary';
 
 const CONNECTIVE_PATTERN = /^(?:and|but|so|because|okay|ok|yeah|then|now)$/;
@@ -58,8 +65,9 @@ function isClauseBoundary(clause: Word[], words: Word[], index: number): boolean
   if (isConnective) {
     return isConnectiveBoundary(clause, nextWords);
   }
+  // A segment can end between the two nouns of a compound.
   const isClosed =
-    isAfterBreak || (hasTag(previousWord, 'NOUN', 'PROPN') && !endsMidPhrase(clause));
+    isAfterBreak || (isNoun(previousWord) && !isNoun(word) && !endsMidPhrase(clause));
   return isClosed && opensClause(nextWords) && !SCOPE_PATTERN.test(joinNormalForms(clause));
 }
 

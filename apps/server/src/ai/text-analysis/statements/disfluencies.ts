@@ -1,8 +1,8 @@
 import { createWordSet, getTerm, isStopWord } from '@earmark/contract/retrieval-terms';
 
-import { endsWithPause, joinNormalForms, type SpokenWord } from './statement';
+import { countLeadingWords, endsWithPause, joinNormalForms, type SpokenWord } from './statement';
 import { DAY_WORDS, isNegation, isNumber, MONTH_WORDS } from './vocabulary';
-import { getEverydayProbability, isKnownWord } from './word-frequency';
+import { isKnownWord, isRareTerm } from './word-frequency';
 
 const FILLER_PATTERN = /^(?:u+[hm]+|e+r+m*|a+h+|e+h+|o+h+|h+m+|m+h?m+|huh|mm-h?mm|uh-huh)$/;
 const EMPTY_ADVERBS = createWordSet('actually basically essentially honestly literally obviously');
@@ -16,8 +16,6 @@ const SUBJECT_PATTERN = /^(?:i|we|they|he|she|(?:i|we|you|they|he|she|it|that|th
 const COORDINATOR_PATTERN = /^(?:and|or|but|as|than|because|if|when|so|that|what)$/;
 const CORRECTION_PATTERN = /^(?:(?:no|sorry|wait|actually|or rather|i mean|make that) )+/;
 const MAX_REPEAT_WORD_COUNT = 6;
-/** Fragments such as "comp" are in the dictionary, but far rarer than words such as "car". */
-const MAX_FRAGMENT_PROBABILITY = 5e-6;
 
 /** Returns how many words to remove from `words` at `index`. */
 type DisfluencyRule = (words: SpokenWord[], index: number, word: SpokenWord) => number;
@@ -49,8 +47,10 @@ const countCorrectedWords: DisfluencyRule = (words, index, { normal }) => {
   }
   const valueLength = words.slice(index).findIndex((word) => getValueKind(word.normal) !== kind);
   const markerIndex = index + valueLength;
-  const followingText = `${joinNormalForms(words.slice(markerIndex, markerIndex + 5))} `;
-  const markerLength = (CORRECTION_PATTERN.exec(followingText)?.[0] ?? '').split(' ').length - 1;
+  const markerLength = countLeadingWords(
+    words.slice(markerIndex, markerIndex + 5),
+    CORRECTION_PATTERN,
+  );
   const isCorrected =
     markerLength > 0 && getValueKind(words[markerIndex + markerLength]?.normal) === kind;
   return isCorrected ? valueLength + markerLength : 0;
@@ -73,6 +73,8 @@ const countParentheticalWords: DisfluencyRule = (words, index, word) => {
           /^(?:wh\w+|how|that|about|if)$/.test(words[index + 2]?.normal ?? ''));
       return isVerb ? 0 : 2;
     }
+    case 'just so':
+      return countLeadingWords(words.slice(index, index + 4), /^just so you know /);
     case 'i mean':
       return /^(?:what|that|which)$/.test(previousNormal) ? 0 : 2;
     case 'kind of':
@@ -100,10 +102,7 @@ const countFragmentWords: DisfluencyRule = (words, index, { text, normal }) => {
   }
   const isCutOff = text.endsWith('—');
   const isCompletedNext = nextWords[0]?.normal.startsWith(normal) === true;
-  if (
-    isCompletedNext &&
-    (isCutOff || getEverydayProbability(getTerm(normal)) < MAX_FRAGMENT_PROBABILITY)
-  ) {
+  if (isCompletedNext && (isCutOff || isRareTerm(getTerm(normal)))) {
     return 1;
   }
   const isWord =

@@ -51,7 +51,12 @@ function createStatement(clause: Word[], hasQuestionMark: boolean): Statement {
   // "We ship on Friday, right?" is a statement once its tag is removed.
   const isTagQuestion =
     words.at(-1) !== clause.at(-1) && /^(?:right|okay|ok|yeah)$/.test(clause.at(-1)?.normal ?? '');
-  const isQuestion = hasQuestionMark && (opensQuestion(words) || !isTagQuestion);
+  // The recognizer also writes a question mark for the rising tone at the end of a long statement.
+  const isLongStatement =
+    words.length > MAX_JOINED_WORD_COUNT &&
+    !words.some(({ normal }) => /^(?:wh|how|you)/.test(normal));
+  const isQuestion =
+    hasQuestionMark && (opensQuestion(words) || !(isTagQuestion || isLongStatement));
   return {
     text: formatSentence(words.length > 0 ? words : clause, isQuestion),
     words,

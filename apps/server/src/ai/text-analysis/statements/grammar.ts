@@ -121,7 +121,7 @@ function isBrokenPair(previousWord: Word, word: Word, isQuestion: boolean): bool
     return (
       endsWithPause(previousWord) ||
       isSubjectPronoun(word) ||
-      /^(?:you|it|that|to|of|in|on|for|with|and|or|but|so|if|is|are|was|what|how)$/.test(
+      /^(?:you|it|that|to|of|in|on|for|with|as|and|or|but|so|if|is|are|was|what|how)$/.test(
         word.normal,
       )
     );
@@ -174,7 +174,9 @@ export function endsMidPhrase(words: Word[]): boolean {
   const lastWord = words.at(-1);
   const isLabel = /^[A-Z]{1,2}\W?$/.test(lastWord?.text ?? '') && lastWord?.normal !== 'i';
   const isClockTime = lastWord?.normal === 'am' && isNumber(words.at(-2)?.normal ?? '');
-  return !isLabel && !isClockTime && UNFINISHED_ENDINGS.has(lastWord?.normal ?? '');
+  const isVerb =
+    lastWord?.normal === 'like' && /(?:'d|would|n't)$/.test(words.at(-2)?.normal ?? '');
+  return !isLabel && !isClockTime && !isVerb && UNFINISHED_ENDINGS.has(lastWord?.normal ?? '');
 }
 
 export function isWellFormedClause(words: Word[], isQuestion: boolean): boolean {

@@ -1,6 +1,6 @@
 import { opensClause } from './grammar';
 import { countLeadingWords, endsWithPause, joinNormalForms, type Word } from './statement';
-import { createAlternation } from './vocabulary';
+import { createAlternation, DAY_WORDS, isNumber } from './vocabulary';
 
 const LEAD_IN_PATTERN = new RegExp(
   `^${createAlternation(`
@@ -9,7 +9,7 @@ const LEAD_IN_PATTERN = new RegExp(
     (?:i|we) (?:just |also |do |still |really |personally )?(?:think|guess|believe|suppose|feel like)(?: that(?! (?:is|was|will|\\w+ould|might|\\w+n't|makes|sounds|works) ))?(?! (?:so|not|about|of|in) ),
     i(?: would|'d) say, the (?:other )?(?:thing|point) is(?: that)?, (?:as|like) (?:i|you|we) (?:said|mentioned),
     well(?! (?:over|under|above|below|before|after|done)), therefore, i (?:was thinking|thought)(?= (?:maybe|we could) ),
-    note to self, quick note, again, as you know, plus, to be honest, by the way, in other words, just(?= (?:i|we|the|you) ),
+    note to self, quick note, again, as you know, that is to say, (?:scratch that|never mind)(?= (?:i|we|let)\\b), plus, to be honest, by the way, in other words, just(?= (?:i|we|the|you) ),
     (?:right|like)(?= (?:i|we|you|the|it|that|this|there|if|so|okay)(?:'\\w+)? )
   `)} `,
 );
@@ -54,7 +54,11 @@ function countLeadInWords(words: Word[]): number {
   const isReasonForMainClause =
     words[0]?.normal === 'because' &&
     words.some((word, index) => endsWithPause(word) && opensClause(words.slice(index + 1)));
-  return isReasonForMainClause ? 0 : countLeadingWords(openingWords, LEAD_IN_PATTERN);
+  // Without its hedge, "I think it costs 40" would state a guess as a fact.
+  const isGuess =
+    /^i (?:think|guess|believe|suppose) /.test(joinNormalForms(openingWords)) &&
+    words.some(({ normal }) => (isNumber(normal) && normal !== 'one') || DAY_WORDS.has(normal));
+  return isReasonForMainClause || isGuess ? 0 : countLeadingWords(openingWords, LEAD_IN_PATTERN);
 }
 
 function countTrailerWords(words: Word[]): number {

@@ -1,5 +1,5 @@
 import { opensClause } from './grammar';
-import { hasTag, isNoun, joinNormalForms, type Word } from './statement';
+import { endsWithPause, hasTag, isNoun, joinNormalForms, type Word } from './statement';
 
 /** The "it" of "it's important to test" refers to nothing. */
 function isPlaceholderIt(words: Word[]): boolean {
@@ -17,7 +17,9 @@ function isReference(word: Word, index: number, words: Word[]): boolean {
     const nextWord = words[index + 1];
     const isDeterminer =
       pronoun === word.normal &&
-      nextWord?.term !== undefined &&
+      nextWord !== undefined &&
+      (nextWord.term !== undefined ||
+        (hasTag(nextWord, 'ADJ') && words[index + 2]?.term !== undefined)) &&
       !hasTag(nextWord, 'VERB', 'ADV') &&
       !/^(?:next|later|today|tomorrow)$/.test(nextWord.normal);
     return (
@@ -27,11 +29,23 @@ function isReference(word: Word, index: number, words: Word[]): boolean {
   return /^(?:they|them|their|its|he|him|his|she|her|ones)$/.test(pronoun);
 }
 
+/** In "Marketing wrote them", the object of the first verb cannot be that verb's subject. */
+function isFirstObject(words: Word[], index: number): boolean {
+  return (
+    /^(?:it|them|him)$/.test(words[index]?.normal ?? '') &&
+    words.findIndex((word) => hasTag(word, 'VERB', 'CCONJ', 'SCONJ') || endsWithPause(word)) ===
+      index - 1
+  );
+}
+
 /** Whether a pronoun in `words` comes before any noun that it could refer to. */
 export function hasDanglingReference(words: Word[]): boolean {
   const referenceIndex = words.findIndex(isReference);
-  return (
-    referenceIndex >= 0 &&
-    !words.slice(0, referenceIndex).some((word) => isNoun(word) && word.term !== undefined)
-  );
+  if (referenceIndex < 0) {
+    return false;
+  }
+  const followsNoun = words
+    .slice(0, referenceIndex)
+    .some((word) => isNoun(word) && word.term !== undefined);
+  return !followsNoun || isFirstObject(words, referenceIndex);
 }

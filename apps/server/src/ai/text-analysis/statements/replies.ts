@@ -30,6 +30,20 @@ export function listFollowing(
   return gapOffset < 0 ? following : following.slice(0, gapOffset);
 }
 
+/** Returns up to `maxCount` statements that precede the one at `index` without a gap. */
+export function listPreceding(
+  statements: Statement[],
+  index: number,
+  maxCount: number,
+): Statement[] {
+  const startIndex = Math.max(0, index - maxCount);
+  const preceding = statements.slice(startIndex, index);
+  const gapOffset = preceding.findLastIndex(
+    (previous, offset) => !isAdjacent(previous, statements[startIndex + offset + 1]),
+  );
+  return preceding.slice(gapOffset + 1);
+}
+
 /** Returns up to `maxCount` statements in which other speakers respond to the one at `index`. */
 export function listReplies(statements: Statement[], index: number, maxCount: number): Statement[] {
   const askerLabel = statements[index]?.speakerLabel;

@@ -32,6 +32,12 @@ function closeUpPunctuation(text: string): string {
     : closedText.replace(/(?<=\b([a-z]{3,20})) - (?=([a-z']{2,20})\b)/gi, joinCompound);
 }
 
+/** Turns "Joe'll" into "Joe will", so that the name is a word of its own. */
+function expandNameContraction(contraction: string, subject: string, clitic: string): string {
+  const verb = clitic === 'll' ? 'will' : 'is';
+  return isStopWord(subject.toLowerCase()) ? contraction : `${subject} ${verb}`;
+}
+
 function normalizePunctuation(text: string): string {
   const plainText = normalizeSingleLine(text.replace(ANNOTATION_PATTERN, ' ')).replace(
     /[‘’]/g,
@@ -40,11 +46,10 @@ function normalizePunctuation(text: string): string {
   return closeUpPunctuation(plainText)
     .replace(/(?<=, )(?:And|But|It|So|That|They|This|We|You)\b/g, (word) => word.toLowerCase())
     .replace(/\.{2,}/g, '…')
-
     .replace(/ ?(?:—|--) ?|(?<!\d) [-–](?: |$)/g, '— ')
-
     .replace(/\b(?:[A-Z]_){2,}/g, (acronym) => acronym.replaceAll('_', ''))
     .replace(/\b([gG])onna\b/g, '$1oing to')
+    .replace(/\b([A-Z][a-z]+)'(ll|s(?= going to))\b/g, expandNameContraction)
     .replace(/\b([wW])anna\b/g, '$1ant to')
     .replace(/(?<='ve |'s |have |has )gotta\b/g, 'got to')
     .replace(/\bgotta\b/gi, 'need to')

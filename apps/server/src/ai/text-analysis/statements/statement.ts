@@ -48,10 +48,34 @@ export function joinWords(words: SpokenWord[]): string {
   return words.map(({ text }) => text).join(' ');
 }
 
+function countSpaces(text: string): number {
+  return text.split(' ').length - 1;
+}
+
 /** Returns how many of the first `words` match `pattern`, which is anchored and ends with a space. */
 export function countLeadingWords(words: SpokenWord[], pattern: RegExp): number {
-  const matchedText = pattern.exec(`${joinNormalForms(words)} `)?.[0] ?? '';
-  return matchedText.split(' ').length - 1;
+  return countSpaces(pattern.exec(`${joinNormalForms(words)} `)?.[0] ?? '');
+}
+
+export interface PhraseMatch {
+  wordsBefore: Word[];
+  phrase: Word[];
+  wordsAfter: Word[];
+}
+
+/** Splits `words` at the first match of `pattern` in their normal forms. */
+export function matchPhrase(words: Word[], pattern: RegExp): PhraseMatch | undefined {
+  const match = pattern.exec(joinNormalForms(words));
+  if (!match) {
+    return undefined;
+  }
+  const startIndex = countSpaces(match.input.slice(0, match.index));
+  const endIndex = startIndex + countSpaces(match[0]) + 1;
+  return {
+    wordsBefore: words.slice(0, startIndex),
+    phrase: words.slice(startIndex, endIndex),
+    wordsAfter: words.slice(endIndex),
+  };
 }
 
 export function hasTag(word: Word | undefined, ...tags: string[]): boolean {

@@ -4,7 +4,9 @@ import winkNlp from 'wink-nlp';
 
 import { joinWords, type SpokenWord, type Word } from './statement';
 import { isNumber, VAGUE_WORDS } from './vocabulary';
-import { isKnownTerm, isKnownWord, isUsuallyLowerCase } from './word-frequency';
+import { isKnownTerm, isKnownWord, isRareTerm, isUsuallyLowerCase } from './word-frequency';
+
+const MAX_FRAGMENT_LENGTH = 3;
 
 const nlp = winkNlp(model, ['pos']);
 
@@ -99,6 +101,14 @@ function readTags(words: SpokenWord[]): string[] {
   });
 }
 
+/** Whether `normal` is in no dictionary, or so short and rare that it is more likely a fragment. */
+function isUnlikelyWord(normal: string): boolean {
+  const term = getTerm(normal);
+  return normal.length <= MAX_FRAGMENT_LENGTH
+    ? isRareTerm(term)
+    : !isKnownWord(normal) && !isKnownTerm(term);
+}
+
 /** `recurringWords` holds the normal forms that occur often enough in the transcript to be jargon. */
 export function tagWords(words: SpokenWord[], recurringWords: ReadonlySet<string>): Word[] {
   const tags = readTags(words);
@@ -111,8 +121,7 @@ export function tagWords(words: SpokenWord[], recurringWords: ReadonlySet<string
     term: getContentTerm(normal),
     isDoubtful:
       (index === 0 ? /^\w[a-z]+$/ : /^[a-z]+\W?$/).test(text) &&
-      !isKnownWord(normal) &&
-      !isKnownTerm(getTerm(normal)) &&
-      !recurringWords.has(normal),
+      !recurringWords.has(normal) &&
+      isUnlikelyWord(normal),
   }));
 }

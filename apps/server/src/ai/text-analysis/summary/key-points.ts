@@ -3,7 +3,7 @@ import type { Note } from '../analysis/notes';
 import { selectNotes, sortNotes } from '../analysis/select-notes';
 
 const MAX_KEY_POINT_COUNT = 12;
-const MAX_MEMO_POINT_COUNT = 6;
+const MAX_MEMO_POINT_COUNT = 8;
 const MAX_BOOKMARKED_POINT_COUNT = 10;
 /** A listener taps the bookmark button during a remark or shortly after it. */
 const BOOKMARK_LOOKBACKS_MS = [0, 10_000, 30_000];

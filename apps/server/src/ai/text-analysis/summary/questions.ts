@@ -6,7 +6,7 @@ import { opensQuestion } from '../statements/grammar';
 import { isShortAnswer, listFollowing, listReplies } from '../statements/replies';
 import { hasTag, listTerms, type Statement } from '../statements/statement';
 import { createCuePattern } from '../statements/vocabulary';
-import { UNDECIDED_PATTERN } from './decisions';
+import { UNDECIDED_PATTERN } from '../analysis/decisions';
 
 const MAX_QUESTION_WORD_COUNT = 32;
 const MAX_ANSWER_STATEMENT_COUNT = 12;

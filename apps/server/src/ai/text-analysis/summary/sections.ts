@@ -9,7 +9,7 @@ import { createNote, type Note } from '../analysis/notes';
 import { excludeNotes, scoreNote, selectNotes } from '../analysis/select-notes';
 import { isShortAnswer } from '../statements/replies';
 import type { Statement } from '../statements/statement';
-import { findDecisions } from './decisions';
+import { findDecisions } from '../analysis/decisions';
 import { findExchanges, findIdeaQuestions, findOpenQuestions, rateQuestion } from './questions';
 import {
   ASSIGNMENT_PATTERN,
@@ -21,6 +21,8 @@ import {
 import type { SectionHeading } from './section-headings';
 
 const NOTES_PER_TOPIC = 3;
+/** Nearly every sentence of a short recording matters. */
+const NOTES_PER_SHORT_TOPIC = 5;
 const IDEAS_PER_THEME = 6;
 const MIN_QUESTION_RATE = 0.9;
 const QUOTE_COUNT = 3;
@@ -78,7 +80,7 @@ function groupByTopic(
 /** Returns the `notes` that are not already listed as action items. */
 export function excludeTasks(notes: Note[], tasks: Task[]): Note[] {
   const taskStatements = new Set(tasks.map(({ statement }) => statement));
-  return notes.filter(({ statement }) => !taskStatements.has(statement));
+  return notes.filter(({ sources }) => !sources.some((source) => taskStatements.has(source)));
 }
 
 /** A quote is a whole sentence of one segment, exactly as transcribed. */
@@ -96,7 +98,7 @@ const writeTopics: SectionWriter = (context) =>
   groupByTopic(
     excludeTasks(listSubstantialNotes(context.analysis), context.tasks),
     context,
-    NOTES_PER_TOPIC,
+    context.analysis.isShort ? NOTES_PER_SHORT_TOPIC : NOTES_PER_TOPIC,
   );
 
 const writeThesis: SectionWriter = (context) => {
