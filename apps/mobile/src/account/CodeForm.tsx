@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '@/api/error-messages';
 import { getRefusal } from '@/api/request-error';
 import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
 import { playHaptic } from '@/components/haptics';
 import { Text } from '@/components/Text';
 import { SCREEN_MARGIN } from '@/theme/layout';
@@ -58,11 +59,7 @@ export function CodeForm({ email, resendDelaySec, sendCode, verifyCode }: CodeFo
         We sent a 6-digit code to <Text>{email}</Text>. It works for 10 minutes.
       </Text>
       <CodeInput code={code} hasError={errorMessage !== undefined} onChangeCode={changeCode} />
-      {errorMessage !== undefined && (
-        <Text role="alert" variant="subtitle" color="destructive">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
       <Button
         title="Continue"
         accessibilityLabel="Continue"

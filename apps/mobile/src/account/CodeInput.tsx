@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { CORNER_RADIUS } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme/typography';
 
 const DIGIT_INDEXES = Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => index);
 
@@ -32,7 +33,7 @@ export function CodeInput({ code, hasError, onChangeCode }: CodeInputProps) {
               },
             ]}
           >
-            <Text variant="title" tabular maxFontSizeMultiplier={1.6}>
+            <Text variant="title" tabular maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
               {code[index]}
             </Text>
           </View>

@@ -1,15 +1,18 @@
+import { getLanguageName } from '@/api/language-names';
 import { showActionSheet } from '@/components/action-sheet-store';
 import { GroupedRow } from '@/components/GroupedRow';
 import { GroupedSection } from '@/components/GroupedSection';
 import { updateAccountSettings, useAccountSettings, useSettings } from '@/storage/settings';
 import { useLibrary } from '@/storage/use-library';
+import { useLanguagePicker } from '@/transcript/use-language-picker';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 const APPEARANCE_TITLES = { system: 'System', light: 'Light', dark: 'Dark' };
 
 export function PreferencesSection() {
   const { userId } = useLibrary();
-  const { transcribesAutomatically } = useAccountSettings();
+  const { transcribesAutomatically, transcriptionLanguage } = useAccountSettings();
+  const { selectedLanguage, showLanguagePicker } = useLanguagePicker(transcriptionLanguage);
   const currentAppearance = useSettings((settings) => settings.appearance);
 
   function showAppearancePicker() {
@@ -34,6 +37,17 @@ export function PreferencesSection() {
         value={APPEARANCE_TITLES[currentAppearance]}
         chevron
         onPress={showAppearancePicker}
+      />
+      <GroupedRow
+        icon="language"
+        title="Spoken language"
+        value={getLanguageName(selectedLanguage)}
+        chevron
+        onPress={() =>
+          showLanguagePicker((language) =>
+            updateAccountSettings(userId, { transcriptionLanguage: language }),
+          )
+        }
       />
       <GroupedRow
         icon="transcript"

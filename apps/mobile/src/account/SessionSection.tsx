@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
+import { useBackupController } from '@/backup/use-backup-controller';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { GroupedRow } from '@/components/GroupedRow';
 import { GroupedSection } from '@/components/GroupedSection';
@@ -20,6 +21,7 @@ const deletionConfirmationSchema = z
 export function SessionSection() {
   const account = useAccount();
   const sessionManager = useSessionManager();
+  const backupController = useBackupController();
   const isOnline = useIsOnline();
   const isRecording = useRecorderState(({ status }) => status !== 'idle');
   const [openDialog, setOpenDialog] = useState<'signOut' | 'deletion' | null>(null);
@@ -30,6 +32,9 @@ export function SessionSection() {
     }
     if (isRecording) {
       throw new UserFacingError('Stop the recording in progress first.');
+    }
+    if (backupController.store.getState().operation !== null) {
+      throw new UserFacingError('Wait for the backup or restore to finish first.');
     }
     await sessionManager.deleteAccount(account);
   }

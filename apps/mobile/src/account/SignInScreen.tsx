@@ -9,6 +9,8 @@ import { Text } from '@/components/Text';
 import { useServices } from '@/platform/services';
 import { SCREEN_MARGIN } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
+import { useIsWindowShort } from '@/theme/use-is-window-short';
 
 import darkLogo from '../../assets/splash-dark.png';
 import lightLogo from '../../assets/splash.png';
@@ -26,6 +28,7 @@ const KEYBOARD_OFFSET = 110;
 
 export function SignInScreen() {
   const { isDark } = useTheme();
+  const isWindowShort = useIsWindowShort();
   const insets = useSafeAreaInsets();
   const { apiUrl } = useServices();
   const accountApi = useAccountApi();
@@ -43,8 +46,12 @@ export function SignInScreen() {
     >
       <View style={styles.main}>
         <View style={styles.centered}>
-          <Image source={isDark ? darkLogo : lightLogo} style={styles.logo} aria-hidden />
-          <Text role="heading" variant="largeTitle">
+          <Image
+            source={isDark ? darkLogo : lightLogo}
+            style={isWindowShort ? styles.compactLogo : styles.logo}
+            aria-hidden
+          />
+          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
             Earmark
           </Text>
           <Text color="secondaryText" style={styles.centeredText}>
@@ -93,6 +100,7 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', gap: 6, paddingHorizontal: SCREEN_MARGIN },
   centeredText: { textAlign: 'center' },
   logo: { width: 148, height: 148 },
+  compactLogo: { width: 88, height: 88 },
   banner: { marginHorizontal: SCREEN_MARGIN },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -73,6 +73,16 @@ test('turns on automatic transcription, which is off by default', async () => {
   expect(getAccountSettings(session.user.id).transcribesAutomatically).toBe(true);
 });
 
+test('changes the spoken language of new transcripts', async () => {
+  const { session } = await openMeTab();
+  await screen.findByText('42 MB');
+
+  await pressControl('Spoken language');
+  await pressControl('German');
+
+  expect(getAccountSettings(session.user.id).transcriptionLanguage).toBe('de');
+});
+
 test('shows the storage used', async () => {
   await openMeTab();
 

@@ -4,6 +4,7 @@ import { createSignedInPhone, enterText, pressControl, renderApp } from '@/test/
 import { addTestRecording } from '@/test/test-library';
 import { createTestServices, type TestServices } from '@/test/test-services';
 
+import { createSessionManager } from './session-manager';
 import { readSession } from './stored-session';
 
 const EMAIL = 'ben@example.com';
@@ -111,6 +112,20 @@ test('signs out on a 401 and says why', async () => {
   renderApp(services, '/me');
 
   expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
+});
+
+test("closes a recording's open menu on sign-out", async () => {
+  const { services, library } = await createSignedInPhone();
+  await addTestRecording(library, { title: 'Standup' });
+  const sessionManager = createSessionManager(services);
+  renderApp(services, '/', sessionManager);
+  await pressControl('Actions for Standup');
+  await screen.findByText('Rename');
+
+  await sessionManager.signOut(sessionManager.store.getState().account);
+
+  await screen.findByText('Earmark');
+  await waitFor(() => expect(screen.queryByText('Rename')).toBeNull());
 });
 
 test('shows the recordings again when the same account signs in after a 401', async () => {

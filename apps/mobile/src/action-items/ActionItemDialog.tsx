@@ -69,7 +69,7 @@ export function ActionItemDialog({ item, onSubmit, onClose }: ActionItemDialogPr
       onClose={onClose}
       actions={[
         { title: 'Cancel', onPress: onClose },
-        { title: 'Save', emphasis: 'primary', disabled: isSubmitting, onPress: submitForm },
+        { title: 'Save', emphasis: 'primary', loading: isSubmitting, onPress: submitForm },
       ]}
     >
       <TextField label="Task" autoFocus multiline {...getFieldProps('text')} />

@@ -24,7 +24,7 @@ export function ActionItemRow({ item, recordingTitle, onPress, onShowMenu }: Act
   const { database } = useLibrary();
   const { id, text, done, assigneeName, dueDate, startMs } = item;
   const now = new Date();
-  const source = [recordingTitle, startMs === null ? undefined : formatDuration(startMs)]
+  const source = [startMs === null ? undefined : formatDuration(startMs), recordingTitle]
     .filter(Boolean)
     .join(' · ');
 
@@ -55,7 +55,7 @@ export function ActionItemRow({ item, recordingTitle, onPress, onShowMenu }: Act
             />
           )}
           {source !== '' && (
-            <Text variant="caption" color="accent" tabular style={styles.source}>
+            <Text variant="caption" color="accent" tabular numberOfLines={1} style={styles.source}>
               {source}
             </Text>
           )}

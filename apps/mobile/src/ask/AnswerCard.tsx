@@ -17,7 +17,13 @@ import { ReferenceCard } from './ReferenceCard';
 /** The capture group puts each marker at an odd index of the split text. */
 const MARKER_PATTERN = /(\[\d+\])/;
 
-export function AnswerCard({ answer }: { answer: AnswerWithReferences }) {
+interface AnswerCardProps {
+  answer: AnswerWithReferences;
+  /** True while `answer` is read again, as it is when its job has saved the text. */
+  isReloading: boolean;
+}
+
+export function AnswerCard({ answer, isReloading }: AnswerCardProps) {
   const { database } = useLibrary();
   const jobState = useJobState('answer', answer.id);
   const { question, text, references } = answer;
@@ -52,7 +58,7 @@ export function AnswerCard({ answer }: { answer: AnswerWithReferences }) {
         )}
       </View>
       {jobState && <JobStatus state={jobState} processingLabel="Looking through your recordings" />}
-      {!jobState && text === null && (
+      {!jobState && !isReloading && text === null && (
         <Banner
           tone="neutral"
           message="Not answered yet."

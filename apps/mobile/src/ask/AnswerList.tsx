@@ -48,7 +48,7 @@ export function AnswerList({ scopeRecordingId, hasTranscript }: AnswerListProps)
       initialScrollIndex={query.data.length - 1}
       data={query.data}
       keyExtractor={(answer) => answer.id}
-      renderItem={({ item }) => <AnswerCard answer={item} />}
+      renderItem={({ item }) => <AnswerCard answer={item} isReloading={query.isFetching} />}
       ItemSeparatorComponent={Separator}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

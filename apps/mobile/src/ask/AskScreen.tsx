@@ -1,8 +1,6 @@
-import { and, eq } from 'drizzle-orm';
 import { useState } from 'react';
 
-import { HeaderButton } from '@/components/HeaderButton';
-import { navigateBack } from '@/components/navigate-back';
+import { CloseButton } from '@/components/CloseButton';
 import { Pill } from '@/components/Pill';
 import { PillRow } from '@/components/PillRow';
 import { Screen } from '@/components/Screen';
@@ -14,7 +12,7 @@ import { useLibraryQuery } from '@/storage/use-library-query';
 import { askQuestion } from './answer-job';
 import { AnswerList } from './AnswerList';
 import { QuestionBox } from './QuestionBox';
-import { isRecordingInScope } from './segment-store';
+import { countTranscriptsInScope } from './segment-store';
 
 /** With a `recordingId`, a sheet in which the user chooses between that recording and all recordings. */
 export function AskScreen({ recordingId }: { recordingId?: string }) {
@@ -23,11 +21,7 @@ export function AskScreen({ recordingId }: { recordingId?: string }) {
   const { data: transcriptCount } = useLibraryQuery({
     key: ['transcriptCount', scopeRecordingId],
     tables: [recordings],
-    load: async () =>
-      database.$count(
-        recordings,
-        and(isRecordingInScope(scopeRecordingId), eq(recordings.transcriptStatus, 'done')),
-      ),
+    load: () => countTranscriptsInScope(database, scopeRecordingId),
   });
   const hasTranscript = transcriptCount !== 0;
 
@@ -49,11 +43,7 @@ export function AskScreen({ recordingId }: { recordingId?: string }) {
     );
   }
   return (
-    <SheetScreen
-      title="Ask"
-      left={<HeaderButton icon="close" accessibilityLabel="Close" onPress={navigateBack} />}
-      footer={questionBox}
-    >
+    <SheetScreen title="Ask" left={<CloseButton />} footer={questionBox}>
       <PillRow role="tablist">
         <Pill
           role="tab"

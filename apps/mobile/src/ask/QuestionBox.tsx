@@ -7,7 +7,7 @@ import { FieldError } from '@/components/FieldError';
 import { HeaderButton } from '@/components/HeaderButton';
 import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
-import { TYPOGRAPHY } from '@/theme/typography';
+import { CONTROL_MAX_FONT_SCALE, TYPOGRAPHY } from '@/theme/typography';
 
 interface QuestionBoxProps {
   disabled: boolean;
@@ -44,6 +44,7 @@ export function QuestionBox({ disabled, onAsk }: QuestionBoxProps) {
           onSubmitEditing={submitQuestion}
           readOnly={disabled}
           enterKeyHint="send"
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           style={[styles.input, { backgroundColor: colors.field, color: colors.text }]}
         />
         <HeaderButton

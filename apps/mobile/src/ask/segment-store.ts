@@ -9,10 +9,20 @@ import { recordings } from '@/storage/schema/recordings';
 import { segments } from '@/storage/schema/transcripts';
 
 /** Matches the recordings that a question may use: one or all, never those in the recycle bin. */
-export function isRecordingInScope(scopeRecordingId: string | null) {
+function isRecordingInScope(scopeRecordingId: string | null) {
   return and(
     IS_LISTED_RECORDING,
     scopeRecordingId ? eq(recordings.id, scopeRecordingId) : undefined,
+  );
+}
+
+export async function countTranscriptsInScope(
+  database: Database,
+  scopeRecordingId: string | null,
+): Promise<number> {
+  return database.$count(
+    recordings,
+    and(isRecordingInScope(scopeRecordingId), eq(recordings.transcriptStatus, 'done')),
   );
 }
 

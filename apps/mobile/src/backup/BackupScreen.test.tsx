@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createSignedInPhone, pressControl, renderApp } from '@/test/render-app';
+import { createSignedInPhone, enterText, pressControl, renderApp } from '@/test/render-app';
 import { addTestRecording, openTestLibrary, writeTestFile } from '@/test/test-library';
 import type { TestServices } from '@/test/test-services';
 
@@ -51,6 +51,18 @@ test('backs up the library to the picked directory, with progress', async () => 
   const otherLibrary = await openTestLibrary();
   await restoreBytes(otherLibrary, readFileSync(services.fileStore.getUri(path)));
   expect(await dumpContent(otherLibrary)).toEqual(await dumpContent(library));
+});
+
+test('refuses to delete the account during a backup', async () => {
+  const { services } = await startBlockedBackup();
+  await pressControl('Back');
+
+  await pressControl('Request account deletion');
+  await enterText('Type DELETE', 'DELETE');
+  await pressControl('Delete account');
+
+  expect(await screen.findByText(/Wait for the backup/)).toBeOnTheScreen();
+  expect(services.accountServer.usersById.size).toBe(1);
 });
 
 test('a backup continues after the user leaves the screen', async () => {

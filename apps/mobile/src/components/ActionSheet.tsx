@@ -62,7 +62,13 @@ export function ActionSheet({
       >
         <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
           {title !== undefined && (
-            <Text role="heading" variant="headline" numberOfLines={2} style={styles.title}>
+            <Text
+              role="heading"
+              variant="headline"
+              numberOfLines={2}
+
+              style={styles.title}
+            >
               {title}
             </Text>
           )}
@@ -98,5 +104,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: SHEET_CORNER_RADIUS,
     borderTopRightRadius: SHEET_CORNER_RADIUS,
   },
-  title: { paddingHorizontal: 32, paddingVertical: 8, textAlign: 'center' },
+  title: { marginHorizontal: 32, marginVertical: 8, textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CORNER_RADIUS } from '@/theme/layout';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme/typography';
 
 import type { Action } from './action';
 import { Button } from './Button';
@@ -31,7 +32,13 @@ export function Banner({ message, tone = 'accent', icon, action, style }: Banner
     <View style={[styles.banner, { backgroundColor }, style]}>
       <View style={styles.content}>
         <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={foreground} />
-        <Text role="alert" aria-live="polite" variant="subtitle" style={styles.message}>
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="subtitle"
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </Text>
       </View>

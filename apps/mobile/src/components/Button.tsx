@@ -9,6 +9,7 @@ import {
 import type { ColorName } from '@/theme/colors';
 import { TOUCH_TARGET_SIZE } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { Icon } from './Icon';
 import type { IconName } from './icon-symbols';
@@ -69,6 +70,7 @@ export function Button({
       {!loading && icon && <Icon name={icon} size={20} color={foreground} />}
       <Text
         variant="headline"
+        maxFontSizeMultiplier={size === 'small' ? CONTROL_MAX_FONT_SCALE : undefined}
         color={foreground}
         style={[styles.title, size === 'small' && styles.smallTitle]}
       >

@@ -30,7 +30,7 @@ export function ConfirmDialog({
         {
           title: confirmTitle,
           emphasis: destructive ? 'destructive' : 'primary',
-          disabled: isSubmitting,
+          loading: isSubmitting,
           onPress: () => void submitAction(onConfirm),
         },
       ]}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,17 +7,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOUCH_TARGET_SIZE } from '@/theme/layout';
 import { FADE_IN } from '@/theme/motion';
 import { useTheme } from '@/theme/theme';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme/typography';
 
 import type { Action } from './action';
 import { ModalOverlay } from './ModalOverlay';
 import { getPressFeedbackStyle } from './press-feedback';
 import { Text } from './Text';
 
+const CARD_MARGIN = 8;
 const EMPHASIS_COLORS = { primary: 'accent', destructive: 'destructive' } as const;
 
 interface DialogAction extends Action {
   emphasis?: keyof typeof EMPHASIS_COLORS;
   disabled?: boolean;
+  /** Disables the action and shows a spinner beside its title. */
+  loading?: boolean;
 }
 
 interface DialogProps extends PropsWithChildren {
@@ -57,7 +61,11 @@ export function Dialog({
             aria-label={title}
             style={[
               styles.card,
-              { backgroundColor: colors.sheet, marginTop: insets.top, marginBottom: insets.bottom },
+              {
+                backgroundColor: colors.sheet,
+                marginTop: insets.top + CARD_MARGIN,
+                marginBottom: insets.bottom + CARD_MARGIN,
+              },
             ]}
           >
             <ScrollView
@@ -87,16 +95,21 @@ export function Dialog({
   );
 }
 
-function DialogButton({ title, onPress, emphasis, disabled }: DialogAction) {
+function DialogButton({ title, onPress, emphasis, disabled, loading }: DialogAction) {
+  const { colors } = useTheme();
+
   return (
     <Pressable
       role="button"
       aria-label={title}
-      disabled={disabled}
+      aria-busy={loading}
+      disabled={disabled || loading}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, getPressFeedbackStyle(pressed, disabled)]}
     >
+      {loading && <ActivityIndicator aria-hidden color={colors.secondaryText} />}
       <Text
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         variant={emphasis ? 'headline' : 'body'}
         color={emphasis ? EMPHASIS_COLORS[emphasis] : 'secondaryText'}
       >
@@ -131,5 +144,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingVertical: 6,
   },
-  button: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: 12 },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 12,
+  },
 });

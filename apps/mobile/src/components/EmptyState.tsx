@@ -1,7 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SCREEN_MARGIN } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme/typography';
+import { useIsWindowShort } from '@/theme/use-is-window-short';
 
 import type { Action } from './action';
 import { Button } from './Button';
@@ -18,16 +21,24 @@ interface EmptyStateProps extends PropsWithChildren {
 
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
   const { colors } = useTheme();
+  const isWindowShort = useIsWindowShort();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isWindowShort && styles.compactContent]}
     >
-      <View style={[styles.iconCircle, { backgroundColor: colors.accentTint }]}>
-        <Icon name={icon} size={34} />
-      </View>
-      <Text role="heading" variant="title" style={styles.text}>
+      {!isWindowShort && (
+        <View style={[styles.iconCircle, { backgroundColor: colors.accentTint }]}>
+          <Icon name={icon} size={34} />
+        </View>
+      )}
+      <Text
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {title}
       </Text>
       {message !== undefined && (
@@ -52,6 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 32,
     paddingVertical: 24,
   },
+  compactContent: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
   iconCircle: {
     width: 72,
     height: 72,

@@ -151,7 +151,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, maxWidth: '100%' },
   children: { marginTop: 8, marginBottom: 2 },
   toggle: { marginRight: SCREEN_MARGIN },
   trailing: { marginRight: 8 },

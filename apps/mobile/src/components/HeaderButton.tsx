@@ -36,7 +36,7 @@ export function HeaderButton({
 }: HeaderButtonProps) {
   const { colors } = useTheme();
   const Surface = filled ? View : GlassSurface;
-  const foreground = filled ? 'onAccent' : color;
+  const foreground = filled && !disabled ? 'onAccent' : color;
   const circleStyle = small ? styles.smallCircle : styles.circle;
 
   return (
@@ -52,7 +52,7 @@ export function HeaderButton({
           style={[
             styles.centered,
             icon ? circleStyle : styles.pill,
-            filled && { backgroundColor: colors[color] },
+            filled && { backgroundColor: disabled ? colors.pill : colors[color] },
           ]}
         >
           {/* Only the content fades: an opacity below 1 on glass or its ancestors disables the effect. */}

@@ -58,7 +58,7 @@ export function NameDialog({
         {
           title: submitTitle,
           emphasis: destructive ? 'destructive' : 'primary',
-          disabled: isSubmitting,
+          loading: isSubmitting,
           onPress: handleSubmit,
         },
       ]}

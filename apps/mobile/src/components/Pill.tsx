@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { CORNER_RADIUS, TOUCH_TARGET_SIZE } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { playHaptic } from './haptics';
 import { Icon } from './Icon';
@@ -53,7 +54,13 @@ export function Pill({
       <View style={[styles.pill, { backgroundColor: selected ? colors.accent : colors.pill }]}>
         {icon && <Icon name={icon} size={iconOnly ? 18 : 16} color={foreground} />}
         {!iconOnly && (
-          <Text variant="label" color={foreground} numberOfLines={1} style={styles.title}>
+          <Text
+            variant="label"
+            color={foreground}
+            numberOfLines={1}
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
         )}
@@ -63,12 +70,18 @@ export function Pill({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  target: {
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingVertical: 4,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
+    maxWidth: 240,
     paddingHorizontal: 14,
     paddingVertical: 8,
     borderRadius: CORNER_RADIUS,

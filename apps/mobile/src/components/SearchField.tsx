@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { CORNER_RADIUS, TOUCH_TARGET_SIZE } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
-import { TYPOGRAPHY } from '@/theme/typography';
+import { CONTROL_MAX_FONT_SCALE, TYPOGRAPHY } from '@/theme/typography';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -30,6 +30,7 @@ export function SearchField({ accessibilityLabel, style, ...inputProps }: Search
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={[styles.input, { color: colors.text }, style]}
         {...inputProps}
       />

@@ -1,27 +1,34 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/Dialog';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/formatting/format-quantity';
 import { SCREEN_MARGIN } from '@/theme/layout';
+import { useTheme } from '@/theme/theme';
 
 import type { DocumentImport } from './use-document-import';
 
 /** Shows the progress of an import, and afterwards the files that it refused. */
 export function ImportStatus({ documentImport }: { documentImport: DocumentImport }) {
+  const { colors } = useTheme();
   const { progress, failures, clearFailures } = documentImport;
 
   if (progress) {
     return (
       <View style={styles.progress}>
-        <Text variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
-          Importing {progress.fileIndex + 1} of {progress.fileCount}: {progress.fileName}
-        </Text>
-        <ProgressBar
-          fraction={progress.fileIndex / progress.fileCount}
-          accessibilityLabel="Import progress"
-        />
+        <ActivityIndicator aria-hidden color={colors.accent} />
+        <View style={styles.description}>
+          <Text variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
+            Importing {progress.fileIndex + 1} of {progress.fileCount}: {progress.fileName}
+          </Text>
+          {progress.fileCount > 1 && (
+            <ProgressBar
+              fraction={progress.fileIndex / progress.fileCount}
+              accessibilityLabel="Import progress"
+            />
+          )}
+        </View>
       </View>
     );
   }
@@ -47,5 +54,12 @@ export function ImportStatus({ documentImport }: { documentImport: DocumentImpor
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 8,
+  },
+  description: { flex: 1, gap: 6 },
 });

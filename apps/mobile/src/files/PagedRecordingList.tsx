@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,8 @@ interface PagedRecordingListProps {
   queryKey: unknown[];
   loadRows: (database: Database, rowCount: number) => Promise<Recording[]>;
   renderItem: ListRenderItem<Recording>;
+  /** Scrolls with the rows, and is hidden when there are none. */
+  header?: ReactElement;
   emptyState: ReactNode;
   /** The height of controls that float over the end of the list. */
   bottomPadding?: number;
@@ -27,6 +29,7 @@ export function PagedRecordingList({
   queryKey,
   loadRows,
   renderItem,
+  header,
   emptyState,
   bottomPadding = 0,
 }: PagedRecordingListProps) {
@@ -58,6 +61,7 @@ export function PagedRecordingList({
     <FlashList
       data={rows}
       renderItem={renderItem}
+      ListHeaderComponent={header}
       keyExtractor={(recording) => recording.id}
       onEndReached={loadMoreRows}
       onEndReachedThreshold={2}

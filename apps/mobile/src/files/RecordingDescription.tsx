@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +18,10 @@ const SOURCES: Record<Recording['source'], { icon: IconName; label: string }> = 
 };
 
 function formatDetails({ createdAt, durationSec }: Recording): string {
-  const date = formatDateTime(createdAt);
+  // Without the year, the status badge fits on the same line.
+  const date = isThisYear(createdAt)
+    ? format(createdAt, "d MMM 'at' HH:mm")
+    : formatDateTime(createdAt);
   return durationSec > 0 ? `${date} · ${formatDuration(durationSec * 1000)}` : date;
 }
 

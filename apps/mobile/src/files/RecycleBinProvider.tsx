@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 
+import { logFailure } from '@/platform/log-failure';
 import { useLibrary } from '@/storage/use-library';
 
 import { purgeExpiredRecordings } from './recycle-bin';
@@ -9,9 +10,7 @@ export function RecycleBinProvider({ children }: { children: ReactNode }) {
   const library = useLibrary();
 
   useEffect(() => {
-    purgeExpiredRecordings(library, new Date()).catch((error: unknown) => {
-      console.warn('Purging expired recordings failed', error);
-    });
+    void logFailure('Purging expired recordings', purgeExpiredRecordings(library, new Date()));
   }, [library]);
 
   return children;

@@ -82,11 +82,6 @@ export function RecycleBinScreen() {
         )
       }
     >
-      {recordingCount > 0 && (
-        <Text variant="subtitle" color="secondaryText" style={styles.retentionMessage}>
-          {RETENTION_MESSAGE}
-        </Text>
-      )}
       <PagedRecordingList
         queryKey={['deletedRecordings']}
         loadRows={listDeletedRecordings}
@@ -97,6 +92,11 @@ export function RecycleBinScreen() {
             onShowActions={() => showRecordingActions(item)}
           />
         )}
+        header={
+          <Text variant="subtitle" color="secondaryText" style={styles.retentionMessage}>
+            {RETENTION_MESSAGE}
+          </Text>
+        }
         emptyState={
           <EmptyState icon="trash" title="The bin is empty" message={RETENTION_MESSAGE} />
         }

@@ -8,6 +8,7 @@ import { showErrorToast } from '@/components/toast-store';
 import { useToneColors } from '@/components/tones';
 import { CORNER_RADIUS } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { formatJobPhase, type JobState } from './job-state';
 import { useJobQueue } from './use-job-state';
@@ -61,7 +62,12 @@ export function JobStatus({ state, processingLabel, style }: JobStatusProps) {
           <ActivityIndicator aria-hidden color={colors.accent} />
         )}
         <View style={styles.description}>
-          <Text role={isFailed ? 'alert' : 'status'} variant="subtitle" tabular>
+          <Text
+            role={isFailed ? 'alert' : 'status'}
+            variant="subtitle"
+            tabular
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          >
             {state.errorMessage ?? formatJobPhase(state, processingLabel)}
           </Text>
           {state.fraction !== undefined && (

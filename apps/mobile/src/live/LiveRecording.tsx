@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TabScreen } from '@/components/TabScreen';
 import { CaptureControls } from '@/recording/CaptureControls';
 import { CaptureMeter } from '@/recording/CaptureMeter';
 import { CaptureTimer } from '@/recording/CaptureTimer';
+import { useIsWindowShort } from '@/theme/use-is-window-short';
 
 import { LanguagePairRow } from './LanguagePairRow';
 import { LiveLineList } from './LiveLineList';
@@ -11,15 +12,12 @@ import { ModePills } from './ModePills';
 import { useLiveController, useLiveState } from './use-live';
 
 const METER_HEIGHT = 48;
-/** Below this window height, at the default text size, the pills and the meter give way to the text. */
-const MIN_FULL_LAYOUT_HEIGHT = 640;
 
 /** The Live tab during a recording. */
 export function LiveRecording() {
   const controller = useLiveController();
   const request = useLiveState((state) => state.request);
-  const { height, fontScale } = useWindowDimensions();
-  const hasFullLayout = height / fontScale >= MIN_FULL_LAYOUT_HEIGHT;
+  const hasFullLayout = !useIsWindowShort();
 
   return (
     <TabScreen

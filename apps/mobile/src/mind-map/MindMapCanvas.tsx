@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { Separator } from '@/components/Separator';
 import type { MindMapNode } from '@/storage/schema/mind-maps';
 import { TOUCH_TARGET_SIZE } from '@/theme/layout';
 
@@ -70,6 +71,7 @@ export function MindMapCanvas({ nodes, size, toolbarActions, onPlayFrom }: MindM
         <IconButton icon="fit" accessibilityLabel="Fit to screen" onPress={() => fitArea(bounds)} />
         {toolbarActions}
       </View>
+      <Separator />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.viewport}>
           <Animated.View style={[styles.content, bounds, contentStyle]}>

@@ -55,11 +55,14 @@ export function MindMapTab({ recording }: { recording: Recording }) {
         processingLabel="Drawing the mind map"
         onRegenerate={generateMindMap}
       />
-      {!mindMap && !jobState && (
+      {!mindMap && (
         <GenerationPrompt
           recording={recording}
+          jobState={jobState}
+          isLoading={query.isFetching}
           icon="mindMap"
           title="No mind map yet"
+          pendingTitle="Mind map on its way"
           message="See the topics at a glance. Tap one to hear it."
           buttonTitle="Create mind map"
           onGenerate={generateMindMap}

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -13,19 +12,20 @@ import { useLibrary } from '@/storage/use-library';
 import { useLibraryQuery } from '@/storage/use-library-query';
 import { CORNER_RADIUS, TOUCH_TARGET_SIZE } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
+
+import { deleteSuggestedTitle, getSuggestedTitle } from './outline-rows';
 
 /** Offers a title from the transcript while the recording has its default title. */
 export function SuggestedTitle({ recording }: { recording: Recording }) {
   const { colors } = useTheme();
   const { database } = useLibrary();
-  const isOfRecording = eq(suggestedTitles.recordingId, recording.id);
-  const { data: suggestions } = useLibraryQuery({
+  const { data: title } = useLibraryQuery({
     key: ['suggestedTitle', recording.id],
     tables: [suggestedTitles],
-    load: () => database.select().from(suggestedTitles).where(isOfRecording),
+    load: () => getSuggestedTitle(database, recording.id),
   });
 
-  const title = suggestions?.[0]?.title;
   if (!recording.hasDefaultTitle || !title) {
     return null;
   }
@@ -38,7 +38,12 @@ export function SuggestedTitle({ recording }: { recording: Recording }) {
         style={({ pressed }) => [styles.suggestion, getPressFeedbackStyle(pressed)]}
       >
         <Icon name="sparkles" size={18} />
-        <Text variant="subtitle" numberOfLines={2} style={styles.text}>
+        <Text
+          variant="subtitle"
+          numberOfLines={2}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          style={styles.text}
+        >
           Rename to “{title}”
         </Text>
       </Pressable>
@@ -47,9 +52,7 @@ export function SuggestedTitle({ recording }: { recording: Recording }) {
         size={16}
         color="secondaryText"
         accessibilityLabel="Dismiss suggested title"
-        onPress={() =>
-          void database.delete(suggestedTitles).where(isOfRecording).catch(showErrorToast)
-        }
+        onPress={() => void deleteSuggestedTitle(database, recording.id).catch(showErrorToast)}
       />
     </View>
   );
@@ -64,6 +67,7 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: TOUCH_TARGET_SIZE,
     paddingLeft: 12,
+    paddingVertical: 6,
   },
   text: { flex: 1 },
 });

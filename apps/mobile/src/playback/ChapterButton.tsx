@@ -2,6 +2,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { showActionSheet } from '@/components/action-sheet-store';
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { getPressFeedbackStyle } from '@/components/press-feedback';
 import { Text } from '@/components/Text';
 import { formatDuration } from '@/formatting/format-duration';
@@ -14,8 +15,13 @@ import type { PlayableRecording } from './player';
 import { usePlaybackPosition, usePlayer } from './use-player';
 import { useSavedPositionMs } from './use-saved-position';
 
+interface ChapterButtonProps {
+  recording: PlayableRecording;
+  iconOnly?: boolean;
+}
+
 /** Names the current chapter and opens the list of chapters; hidden with fewer than two. */
-export function ChapterButton({ recording }: { recording: PlayableRecording }) {
+export function ChapterButton({ recording, iconOnly }: ChapterButtonProps) {
   const player = usePlayer();
   const savedPositionMs = useSavedPositionMs(recording.id);
   const { data: chapterRows = [] } = useLibraryQuery({
@@ -42,8 +48,11 @@ export function ChapterButton({ recording }: { recording: PlayableRecording }) {
     });
   }
 
-  if (!currentChapter || chapterRows.length < 2) {
+  if (!recording.isPlayable || !currentChapter || chapterRows.length < 2) {
     return null;
+  }
+  if (iconOnly) {
+    return <IconButton icon="list" accessibilityLabel="Chapters" onPress={showChapters} />;
   }
   return (
     <Pressable

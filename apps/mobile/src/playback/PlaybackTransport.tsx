@@ -8,12 +8,17 @@ import type { PlayableRecording } from './player';
 import { SkipSilenceButton } from './SkipSilenceButton';
 import { TransportRow } from './TransportRow';
 
-export function PlaybackTransport({ recording }: { recording: PlayableRecording }) {
+interface PlaybackTransportProps {
+  recording: PlayableRecording;
+  showsChapter: boolean;
+}
+
+export function PlaybackTransport({ recording, showsChapter }: PlaybackTransportProps) {
   return (
     <>
       <Separator />
       <View style={styles.transport}>
-        {recording.isPlayable && <ChapterButton recording={recording} />}
+        {showsChapter && <ChapterButton recording={recording} />}
         <TransportRow
           recording={recording}
           trailing={recording.isPlayable && <SkipSilenceButton recordingId={recording.id} />}

@@ -3,13 +3,14 @@ import { useMemo } from 'react';
 import { Banner } from '@/components/Banner';
 import { Waveform } from '@/components/Waveform';
 import type { ColorRange } from '@/components/waveform-paths';
-import { bookmarks, waveforms } from '@/storage/schema/recordings';
+import { waveforms } from '@/storage/schema/recordings';
 import { useLibraryQuery } from '@/storage/use-library-query';
 
 import { UNPLAYABLE_FORMAT_MESSAGE } from './playback-messages';
-import { getWaveformPeaks, listBookmarkPositionsMs } from './playback-queries';
+import { getWaveformPeaks } from './playback-queries';
 import type { PlayableRecording } from './player';
 import { Scrubber } from './Scrubber';
+import { useBookmarkPositionsMs } from './use-bookmark-positions';
 import { usePlaybackPosition, usePlaybackState, usePlayer } from './use-player';
 import { useSavedPositionMs } from './use-saved-position';
 
@@ -29,11 +30,7 @@ export function PlaybackWaveform({ recording, colorRanges, height }: PlaybackWav
     tables: [waveforms],
     load: (database) => getWaveformPeaks(database, recording.id),
   });
-  const { data: bookmarkPositionsMs } = useLibraryQuery({
-    key: ['waveformBookmarks', recording.id],
-    tables: [bookmarks],
-    load: (database) => listBookmarkPositionsMs(database, recording.id),
-  });
+  const bookmarkPositionsMs = useBookmarkPositionsMs(recording.id);
   const savedPositionMs = useSavedPositionMs(recording.id);
   const positionMs = usePlaybackPosition(recording.id, (loadedMs) => loadedMs ?? savedPositionMs);
   const durationMs = usePlaybackState((state) =>

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/Text';
 import { formatDuration } from '@/formatting/format-duration';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { SKIP_INTERVAL_MS } from './playback-state';
 
@@ -68,10 +69,20 @@ export function Scrubber({ positionMs, durationMs, onSeek, renderTrack }: Scrubb
         </View>
       </GestureDetector>
       <View aria-hidden style={styles.times}>
-        <Text variant="caption" color="secondaryText" tabular>
+        <Text
+          variant="caption"
+          color="secondaryText"
+          tabular
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        >
           {formatDuration(displayedMs)}
         </Text>
-        <Text variant="caption" color="secondaryText" tabular>
+        <Text
+          variant="caption"
+          color="secondaryText"
+          tabular
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        >
           {formatDuration(durationMs)}
         </Text>
       </View>

@@ -8,8 +8,9 @@ import { showToast } from '@/components/toast-store';
 import { segments } from '@/storage/schema/transcripts';
 import { useLibraryQuery } from '@/storage/use-library-query';
 import { TOUCH_TARGET_SIZE } from '@/theme/layout';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
+import { hasSegments } from '@/transcript/segment-rows';
 
-import { hasSegments } from './playback-queries';
 import { usePlaybackState, usePlayer } from './use-player';
 
 export function SkipSilenceButton({ recordingId }: { recordingId: string }) {
@@ -41,7 +42,12 @@ export function SkipSilenceButton({ recordingId }: { recordingId: string }) {
       style={({ pressed }) => [styles.button, getPressFeedbackStyle(pressed)]}
     >
       <Icon name={isEnabled ? 'checkCircle' : 'waveform'} size={20} color={color} />
-      <Text variant="caption" color={color} maxFontSizeMultiplier={1.5} style={styles.title}>
+      <Text
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        style={styles.title}
+      >
         Skip silence
       </Text>
     </Pressable>

@@ -1,26 +1,21 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Pill } from '@/components/Pill';
-import { PillRow } from '@/components/PillRow';
 import { SheetScreen } from '@/components/SheetScreen';
 import { MindMapTab } from '@/mind-map/MindMapTab';
-import { SuggestedTitle } from '@/outline/SuggestedTitle';
 import { PlaybackTransport } from '@/playback/PlaybackTransport';
-import { PlaybackWaveform } from '@/playback/PlaybackWaveform';
 import { usePlayer } from '@/playback/use-player';
 import type { Recording } from '@/storage/schema/recordings';
 import { SummaryTab } from '@/summary/SummaryTab';
-import { SCREEN_MARGIN } from '@/theme/layout';
+import { useIsWindowShort } from '@/theme/use-is-window-short';
+import type { TranscriptMode } from '@/transcript/Transcript';
 import { TranscriptTab } from '@/transcript/TranscriptTab';
-import { useSpeakerColorRanges } from '@/transcript/use-speaker-color-ranges';
 
+import { DetailHeader } from './DetailHeader';
 import { DoneButton } from './DoneButton';
-import { DETAIL_TABS, type DetailLocation } from './open-recording';
+import { type DetailLocation } from './open-recording';
 import { RecordingMenuButton } from './RecordingMenuButton';
 
-const TAB_TITLES = { transcript: 'Transcript', summary: 'Summary', mindMap: 'Mind map' };
-/** On a shorter window the waveform shrinks, to leave room for text. */
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface RecordingDetailProps {
@@ -30,9 +25,12 @@ interface RecordingDetailProps {
 
 export function RecordingDetail({ recording, location }: RecordingDetailProps) {
   const player = usePlayer();
-  const colorRanges = useSpeakerColorRanges(recording);
-  const isWindowShort = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isWindowShort = useIsWindowShort(MIN_REGULAR_WINDOW_HEIGHT);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [selectedTab, setSelectedTab] = useState(location.tab ?? 'transcript');
+  const [transcriptMode, setTranscriptMode] = useState<TranscriptMode>('read');
+  const isFinding = transcriptMode === 'find';
+  const isTypingQuery = isFinding && isKeyboardVisible;
 
   const seekToLocation = useEffectEvent(() => {
     if (location.startMs !== undefined) {
@@ -50,32 +48,26 @@ export function RecordingDetail({ recording, location }: RecordingDetailProps) {
       title={recording.title}
       left={<RecordingMenuButton recording={recording} />}
       right={<DoneButton />}
-      footer={<PlaybackTransport recording={recording} />}
+      footer={
+        !isTypingQuery && <PlaybackTransport recording={recording} showsChapter={!isWindowShort} />
+      }
     >
-      <View style={styles.header}>
-        <SuggestedTitle recording={recording} />
-        <PlaybackWaveform
+      {/* Find needs the height for the keyboard and the matching lines. */}
+      {!isFinding && (
+        <DetailHeader
           recording={recording}
-          colorRanges={colorRanges}
-          height={isWindowShort ? 44 : 80}
+          isCompact={isWindowShort}
+          selectedTab={selectedTab}
+          onSelectTab={setSelectedTab}
         />
-      </View>
-      <PillRow role="tablist">
-        {DETAIL_TABS.map((tab) => (
-          <Pill
-            key={tab}
-            role="tab"
-            title={TAB_TITLES[tab]}
-            selected={tab === selectedTab}
-            onPress={() => setSelectedTab(tab)}
-          />
-        ))}
-      </PillRow>
+      )}
       {selectedTab === 'transcript' && (
         <TranscriptTab
           recording={recording}
           segmentId={location.segmentId}
           query={location.query}
+          mode={transcriptMode}
+          onChangeMode={setTranscriptMode}
         />
       )}
       {selectedTab === 'summary' && (
@@ -92,5 +84,3 @@ export function RecordingDetail({ recording, location }: RecordingDetailProps) {
     </SheetScreen>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: 8, paddingHorizontal: SCREEN_MARGIN } });

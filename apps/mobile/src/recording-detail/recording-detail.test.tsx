@@ -110,6 +110,17 @@ describe('summary', () => {
     expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
   });
 
+  test('says that a summary is on its way while its job waits', async () => {
+    const { services, recording } = await createPhoneWithTranscript();
+    services.networkMonitor.setOnline(false);
+    renderApp(services, `/recording/${recording.id}?tab=summary`);
+
+    await pressControl('Summarise');
+    await pressControl('Class');
+
+    expect(await screen.findByText('Summary on its way')).toBeOnTheScreen();
+  });
+
   test('waits for the network, then summarises', async () => {
     const { services, recording } = await createPhoneWithTranscript();
     services.networkMonitor.setOnline(false);
@@ -134,6 +145,19 @@ test.each([
   renderApp(services, `/recording/${recording.id}?tab=${tab}`);
 
   expect(await screen.findByRole('button', { name: buttonName })).toBeDisabled();
+});
+
+test('hides the waveform until Find is closed', async () => {
+  const { services, recording } = await createPhoneWithTranscript();
+  renderApp(services, `/recording/${recording.id}`);
+  await pressControl('Transcript options');
+  await pressControl('Find and replace');
+  await screen.findByLabelText('Find in transcript');
+  expect(screen.queryByLabelText('Playback position')).toBeNull();
+
+  await pressControl('Close find');
+
+  expect(await screen.findByLabelText('Playback position')).toBeOnTheScreen();
 });
 
 describe('action items', () => {

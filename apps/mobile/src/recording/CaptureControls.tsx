@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/api/error-messages';
 import { playHaptic } from '@/components/haptics';
 import { HeaderButton } from '@/components/HeaderButton';
 import { RecordButton } from '@/components/RecordButton';
-import { showToast } from '@/components/toast-store';
+import { showErrorToast } from '@/components/toast-store';
+import { openRecording } from '@/recording-detail/open-recording';
 
 import { isCaptureOpen } from './recorder-state';
 import { useRecorder, useRecorderState } from './use-recorder';
@@ -17,7 +16,7 @@ interface CaptureControlsProps {
 
 function showCommandFeedback(command: Promise<void>): void {
   playHaptic('selection');
-  command.catch((error: unknown) => showToast(getErrorMessage(error)));
+  command.catch(showErrorToast);
 }
 
 export function CaptureControls({ opensSavedRecording = true }: CaptureControlsProps) {
@@ -29,7 +28,7 @@ export function CaptureControls({ opensSavedRecording = true }: CaptureControlsP
   async function stopRecording() {
     const recording = await recorder.stopRecording();
     if (recording && opensSavedRecording) {
-      router.push({ pathname: '/recording/[id]', params: { id: recording.id } });
+      openRecording({ id: recording.id });
     }
   }
 

@@ -4,6 +4,7 @@ import { Text } from '@/components/Text';
 import { formatDuration } from '@/formatting/format-duration';
 import { formatCount } from '@/formatting/format-quantity';
 import { useTheme } from '@/theme/theme';
+import { CONTROL_MAX_FONT_SCALE, HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { STATUS_LABELS } from './recorder-state';
 import { useRecorderState } from './use-recorder';
@@ -17,16 +18,24 @@ export function CaptureTimer() {
 
   return (
     <View style={styles.timer}>
-      <Text role="timer" variant="timer" tabular>
+      <Text role="timer" variant="timer" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {durationLabel}
       </Text>
       <View aria-live="polite" style={styles.statusRow}>
         <View style={[styles.dot, { backgroundColor: dotColor }]} />
-        <Text variant="subtitle" color="secondaryText">
+        <Text
+          variant="subtitle"
+          color="secondaryText"
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        >
           {STATUS_LABELS[status]}
         </Text>
         {bookmarkCount > 0 && (
-          <Text variant="subtitle" color="secondaryText">
+          <Text
+            variant="subtitle"
+            color="secondaryText"
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          >
             · {formatCount(bookmarkCount, 'bookmark')}
           </Text>
         )}

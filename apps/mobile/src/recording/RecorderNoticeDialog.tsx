@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
-
 import { Dialog } from '@/components/Dialog';
 import { formatDuration } from '@/formatting/format-duration';
+import { openRecording } from '@/recording-detail/open-recording';
 
 import type { RecorderNotice } from './recorder-state';
 import { useRecorder, useRecorderState } from './use-recorder';
@@ -51,7 +50,7 @@ export function RecorderNoticeDialog() {
     title: 'Open',
     onPress() {
       recorder.dismissNotice();
-      router.push({ pathname: '/recording/[id]', params: { id: notice.recording.id } });
+      openRecording({ id: notice.recording.id });
     },
   };
   return (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CloseButton } from '@/components/CloseButton';
 import { HeaderButton } from '@/components/HeaderButton';
 import { navigateBack } from '@/components/navigate-back';
 import { SheetScreen } from '@/components/SheetScreen';
@@ -59,10 +60,7 @@ export function RecorderScreen({ folderId }: { folderId?: string }) {
 
   if (startError !== null) {
     return (
-      <SheetScreen
-        title={title}
-        left={<HeaderButton icon="close" accessibilityLabel="Close" onPress={navigateBack} />}
-      >
+      <SheetScreen title={title} left={<CloseButton />}>
         <CaptureStartError error={startError} onRetry={retryStart} />
       </SheetScreen>
     );
@@ -74,6 +72,7 @@ export function RecorderScreen({ folderId }: { folderId?: string }) {
       left={
         <HeaderButton
           icon="chevronDown"
+          color="text"
           accessibilityLabel="Hide recorder"
           onPress={navigateBack}
         />

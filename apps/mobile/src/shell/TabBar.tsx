@@ -12,6 +12,7 @@ import {
   TOUCH_TARGET_SIZE,
 } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 
 /** The floating pill in the header row. Each tab's screen leaves room for it. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
@@ -39,7 +40,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             <View style={[styles.highlight, isSelected && { backgroundColor: colors.accentTint }]}>
               <Text
                 color={isSelected ? 'accent' : 'text'}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
                 style={styles.title}
               >
                 {title}

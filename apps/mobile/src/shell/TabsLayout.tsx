@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RecordingPill } from '@/recording/RecordingPill';
 import { useRecorderState } from '@/recording/use-recorder';
+import { isLiveSource } from '@/storage/recording-rows';
 import { HEADER_TOP_MARGIN, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
 import { TabBar } from './TabBar';
@@ -13,9 +14,7 @@ const HEADER_HEIGHT = TOUCH_TARGET_SIZE + 2 * HEADER_TOP_MARGIN;
 
 export function TabsLayout() {
   const insets = useSafeAreaInsets();
-  const isLiveCapture = useRecorderState(
-    ({ source }) => source === 'voiceNote' || source === 'translation',
-  );
+  const isLiveCapture = useRecorderState(({ source }) => isLiveSource(source));
   const isCaptureOnScreen = usePathname() === '/live' && isLiveCapture;
 
   return (

@@ -4,6 +4,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ActionItemRow } from '@/action-items/ActionItemRow';
 import { AddActionItemButton } from '@/action-items/AddActionItemButton';
 import { useActionItemMenu } from '@/action-items/use-action-item-menu';
+import { Separator } from '@/components/Separator';
 import { usePlayer } from '@/playback/use-player';
 import { matchesQuery } from '@/search/match-ranges';
 import type { Recording } from '@/storage/schema/recordings';
@@ -77,6 +78,7 @@ export function SummaryList({ recording, summary, actionItems, header, match }: 
 
   return (
     <>
+      <Separator />
       <FlashList
         data={items}
         keyExtractor={(item) => item.key}

@@ -57,11 +57,14 @@ export function SummaryTab({ recording, match }: SummaryTabProps) {
     });
   }
 
-  const prompt = jobState ? null : (
+  const prompt = (
     <GenerationPrompt
       recording={recording}
+      jobState={jobState}
+      isLoading={query.isFetching}
       icon="summary"
       title="No summary yet"
+      pendingTitle="Summary on its way"
       message="Get the key points and action items. Tap any line to hear where it came from."
       buttonTitle="Summarise"
       onGenerate={showTemplatePicker}
@@ -109,7 +112,7 @@ export function SummaryTab({ recording, match }: SummaryTabProps) {
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1 },
+  tab: { flex: 1, paddingTop: 4 },
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -16,3 +16,5 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** The font scale limit of text in a header, whose height and width are constrained. */
 export const HEADER_MAX_FONT_SCALE = 1.3;
+/** The font scale limit of controls and labels that would otherwise crowd out the content. */
+export const CONTROL_MAX_FONT_SCALE = 1.5;

@@ -56,7 +56,7 @@ export function EditSegmentDialog({ segment, speakerLabels, onClose }: EditSegme
       onClose={onClose}
       actions={[
         { title: 'Cancel', onPress: onClose },
-        { title: 'Save', emphasis: 'primary', disabled: isSubmitting, onPress: handleSave },
+        { title: 'Save', emphasis: 'primary', loading: isSubmitting, onPress: handleSave },
       ]}
     >
       <TextField

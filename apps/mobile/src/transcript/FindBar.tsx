@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { parseSearchTerms } from '@/search/match-ranges';
 import type { Recording } from '@/storage/schema/recordings';
 import { SCREEN_MARGIN } from '@/theme/layout';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { ReplaceDialog } from './ReplaceDialog';
 import { getSegmentSearchText, type TranscriptSegment } from './segment-rows';
@@ -92,6 +93,7 @@ export function FindBar({
           variant="subtitle"
           color="secondaryText"
           tabular
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           style={styles.fill}
         >
           {matchCount > 0 && `Line ${matchIndex + 1} of ${matchCount}`}

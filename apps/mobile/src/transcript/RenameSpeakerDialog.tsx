@@ -51,7 +51,7 @@ export function RenameSpeakerDialog(props: RenameSpeakerDialogProps) {
         {
           title: mergedLabel ? 'Merge' : 'Save',
           emphasis: 'primary',
-          disabled: isSubmitting,
+          loading: isSubmitting,
           onPress: handleSubmit,
         },
       ]}

@@ -91,7 +91,8 @@ export function ReplaceDialog({
         {
           title: 'Replace all',
           emphasis: 'primary',
-          disabled: isSubmitting || matchCount === 0,
+          disabled: matchCount === 0,
+          loading: isSubmitting,
           onPress: handleSubmit,
         },
       ]}

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { HeaderButton } from '@/components/HeaderButton';
-import { listBookmarkPositionsMs } from '@/playback/playback-queries';
 import type { PlaybackState } from '@/playback/playback-state';
+import { useBookmarkPositionsMs } from '@/playback/use-bookmark-positions';
 import { useIsPlaying, usePlaybackPosition, usePlayer } from '@/playback/use-player';
-import { bookmarks, type Recording } from '@/storage/schema/recordings';
-import { useLibraryQuery } from '@/storage/use-library-query';
+import { type Recording } from '@/storage/schema/recordings';
 
 import type { TranscriptSegment } from './segment-rows';
 import { findBookmarkedIndexes, findSegmentIndex } from './segment-times';
@@ -48,11 +47,7 @@ function hasPlaybackMoved(state: PlaybackState, previousState: PlaybackState): b
 }
 
 function useBookmarkedIndexes(recordingId: string, segments: TranscriptSegment[]): Set<number> {
-  const { data: positionsMs } = useLibraryQuery({
-    key: ['bookmarkPositionsMs', recordingId],
-    tables: [bookmarks],
-    load: (database) => listBookmarkPositionsMs(database, recordingId),
-  });
+  const positionsMs = useBookmarkPositionsMs(recordingId);
   return useMemo(() => findBookmarkedIndexes(segments, positionsMs ?? []), [segments, positionsMs]);
 }
 

@@ -60,7 +60,7 @@ export function SpeakerChips({ recording, segments, isEditable }: SpeakerChipsPr
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { borderColor: colors.separator }]}>
       <PillRow>
         {speakers.map((speaker) => (
           <Pressable
@@ -100,10 +100,11 @@ export function SpeakerChips({ recording, segments, isEditable }: SpeakerChipsPr
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, borderRightWidth: StyleSheet.hairlineWidth },
   target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
+    maxWidth: 200,
     paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: 999,

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { formatDuration } from '@/formatting/format-duration';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme/typography';
 
 interface SpeakerNameProps {
   label: string;
@@ -14,10 +15,20 @@ export function SpeakerName({ label, color, timeMs }: SpeakerNameProps) {
   return (
     <View style={styles.row}>
       <View style={[styles.dot, { backgroundColor: color }]} />
-      <Text variant="label" numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
-      <Text variant="caption" color="secondaryText" tabular>
+      <Text
+        variant="caption"
+        color="secondaryText"
+        tabular
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+      >
         {formatDuration(timeMs)}
       </Text>
     </View>

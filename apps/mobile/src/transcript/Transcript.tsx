@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useRef, useState } from 'react';
 
 import { addActionItem } from '@/action-items/action-item-rows';
@@ -7,6 +6,7 @@ import { playHaptic } from '@/components/haptics';
 import { Separator } from '@/components/Separator';
 import { showErrorToast, showToast } from '@/components/toast-store';
 import { formatDuration } from '@/formatting/format-duration';
+import { useServices } from '@/platform/services';
 import type { Recording } from '@/storage/schema/recordings';
 import { useLibrary } from '@/storage/use-library';
 
@@ -16,24 +16,34 @@ import type { TranscriptSegment } from './segment-rows';
 import { SegmentList, type SegmentListHandle } from './SegmentList';
 import { EditingBar, TranscriptToolbar } from './TranscriptToolbar';
 
+export type TranscriptMode = 'read' | 'edit' | 'find';
+
 interface TranscriptProps {
   recording: Recording;
   segments: TranscriptSegment[];
   isEditable: boolean;
   segmentId?: string;
   query?: string;
+  mode: TranscriptMode;
+  onChangeMode: (mode: TranscriptMode) => void;
 }
 
-export function Transcript({ segmentId, query, ...transcriptProps }: TranscriptProps) {
+export function Transcript({
+  segmentId,
+  query,
+  mode,
+  onChangeMode,
+  ...transcriptProps
+}: TranscriptProps) {
   const { recording, segments, isEditable } = transcriptProps;
   const { database } = useLibrary();
+  const { sharing } = useServices();
   const listRef = useRef<SegmentListHandle>(null);
-  const [mode, setMode] = useState<'read' | 'edit' | 'find'>('read');
   const [findQuery, setFindQuery] = useState(query ?? '');
   const [editedSegment, setEditedSegment] = useState<TranscriptSegment | null>(null);
 
   async function copySegment({ text, translatedText }: TranscriptSegment) {
-    await setStringAsync(translatedText ? `${text}\n${translatedText}` : text);
+    await sharing.copyText(translatedText ? `${text}\n${translatedText}` : text);
     showToast('Copied');
   }
 
@@ -72,18 +82,18 @@ export function Transcript({ segmentId, query, ...transcriptProps }: TranscriptP
       {mode === 'read' && (
         <TranscriptToolbar
           {...transcriptProps}
-          onEdit={() => setMode('edit')}
-          onFind={() => setMode('find')}
+          onEdit={() => onChangeMode('edit')}
+          onFind={() => onChangeMode('find')}
         />
       )}
-      {mode === 'edit' && <EditingBar onDone={() => setMode('read')} />}
+      {mode === 'edit' && <EditingBar onDone={() => onChangeMode('read')} />}
       {mode === 'find' && (
         <FindBar
           {...transcriptProps}
           query={findQuery}
           onChangeQuery={setFindQuery}
           onSelectMatch={(segmentIndex) => listRef.current?.revealSegment(segmentIndex)}
-          onClose={() => setMode('read')}
+          onClose={() => onChangeMode('read')}
         />
       )}
       <Separator />

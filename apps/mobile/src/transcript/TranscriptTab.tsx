@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/error-messages';
-import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import type { JobState } from '@/jobs/job-state';
 import { JobStatus } from '@/jobs/JobStatus';
+import { PendingResult } from '@/jobs/PendingResult';
 import { useJobState } from '@/jobs/use-job-state';
 import type { Recording } from '@/storage/schema/recordings';
 import { SCREEN_MARGIN } from '@/theme/layout';
 
 import { hasTranscript, isTranscriptionPending } from './request-transcription';
 import { TranscribePrompt } from './TranscribePrompt';
-import { Transcript } from './Transcript';
+import { Transcript, type TranscriptMode } from './Transcript';
 import { useSegments } from './use-segments';
 
 interface TranscriptTabProps {
@@ -21,6 +21,8 @@ interface TranscriptTabProps {
   segmentId?: string;
   /** A search query to highlight. */
   query?: string;
+  mode: TranscriptMode;
+  onChangeMode: (mode: TranscriptMode) => void;
 }
 
 export function TranscriptTab(props: TranscriptTabProps) {
@@ -35,17 +37,6 @@ export function TranscriptTab(props: TranscriptTabProps) {
   );
 }
 
-function getPendingMessage(jobPhase: JobState['phase'] | undefined): string {
-  switch (jobPhase) {
-    case 'waitingForNetwork':
-      return "It carries on by itself when you're connected again.";
-    case 'uploading':
-      return 'The upload continues while Earmark is open, and resumes if it is interrupted.';
-    default:
-      return 'You can leave this screen. It will be here when it is ready.';
-  }
-}
-
 function TabContent({ jobPhase, ...props }: TranscriptTabProps & { jobPhase?: JobState['phase'] }) {
   const { recording, segmentId } = props;
   const { data: segments = [], error, isFetching, refetch } = useSegments(recording.id);
@@ -58,8 +49,7 @@ function TabContent({ jobPhase, ...props }: TranscriptTabProps & { jobPhase?: Jo
     return <Transcript key={segmentId} {...props} segments={segments} isEditable={!jobPhase} />;
   }
   if (isTranscriptionPending(recording)) {
-    const message = getPendingMessage(jobPhase);
-    return <EmptyState icon="transcript" title="Transcript on its way" message={message} />;
+    return <PendingResult icon="transcript" title="Transcript on its way" jobPhase={jobPhase} />;
   }
   if (isFetching && hasTranscript(recording)) {
     return <LoadingState />;

@@ -10,6 +10,7 @@ import { showErrorToast } from '@/components/toast-store';
 import type { Recording } from '@/storage/schema/recordings';
 import { useLibrary } from '@/storage/use-library';
 import { SCREEN_MARGIN } from '@/theme/layout';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { requestTranscription } from './request-transcription';
 import type { TranscriptSegment } from './segment-rows';
@@ -84,7 +85,12 @@ export function TranscriptToolbar({ onEdit, onFind, ...transcriptProps }: Transc
 export function EditingBar({ onDone }: { onDone: () => void }) {
   return (
     <View style={styles.bar}>
-      <Text variant="subtitle" color="secondaryText" style={styles.hint}>
+      <Text
+        variant="subtitle"
+        color="secondaryText"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        style={styles.hint}
+      >
         Tap a line to change its words or speaker
       </Text>
       <Button

@@ -1,20 +1,22 @@
 import { MAX_VOICEPRINT_SAMPLE_SEC, MIN_VOICEPRINT_SAMPLE_SEC } from '@earmark/contract/limits';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { HeaderButton } from '@/components/HeaderButton';
-import { navigateBack } from '@/components/navigate-back';
+import { CloseButton } from '@/components/CloseButton';
 import { RecordButton } from '@/components/RecordButton';
 import { SheetScreen } from '@/components/SheetScreen';
 import { Text } from '@/components/Text';
 import { formatDuration } from '@/formatting/format-duration';
 import { CaptureStartError } from '@/recording/CaptureStartError';
 import { LevelMeter } from '@/recording/LevelMeter';
+import { STATUS_LABELS } from '@/recording/recorder-state';
 import type { SampleCommands, SampleState } from '@/recording/sample-recorder';
 import { useSampleRecorder } from '@/recording/use-sample-recorder';
 import { CORNER_RADIUS, SCREEN_MARGIN } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/typography';
+import { useIsWindowShort } from '@/theme/use-is-window-short';
 
 import { VoiceprintNameForm } from './VoiceprintNameForm';
 
@@ -32,12 +34,10 @@ export function NewVoiceprintScreen() {
   const recorder = useSampleRecorder(MAX_VOICEPRINT_SAMPLE_SEC);
   const { sample, error, startSample } = recorder;
   const [name, setName] = useState('');
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsWindowShort(MIN_REGULAR_WINDOW_HEIGHT);
   const sheetProps = {
     title: 'New voiceprint',
-    left: (
-      <HeaderButton icon="close" color="text" accessibilityLabel="Close" onPress={navigateBack} />
-    ),
+    left: <CloseButton />,
   };
 
   if (error !== null) {
@@ -83,7 +83,12 @@ function ReadingPrompt({ isCompact }: { isCompact: boolean }) {
   const { colors } = useTheme();
   return (
     <>
-      <Text variant="subtitle" color="secondaryText" style={styles.centeredText}>
+      <Text
+        variant="subtitle"
+        color="secondaryText"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        style={styles.centeredText}
+      >
         Somewhere quiet, ask the speaker to read this aloud in their normal voice.
       </Text>
       <View style={[styles.promptCard, { backgroundColor: colors.accentTint }]}>
@@ -101,17 +106,25 @@ function SampleControls({
 }: SampleState & SampleCommands) {
   const isIdle = status === 'idle';
   const isLongEnough = durationMs >= MIN_STOP_DURATION_MS;
-  const recordingHint = isLongEnough ? 'Stop at the end of the text' : 'Keep reading';
+  const hintsByStatus = {
+    ...STATUS_LABELS,
+    idle: `Record ${MIN_VOICEPRINT_SAMPLE_SEC} to ${MAX_VOICEPRINT_SAMPLE_SEC} seconds`,
+    recording: isLongEnough ? 'Stop at the end of the text' : 'Keep reading',
+  };
 
   return (
     <View style={styles.controls}>
-      <Text variant="timer" tabular>
+      <Text variant="timer" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {formatDuration(durationMs)}
       </Text>
-      <Text aria-live="polite" variant="subtitle" color="secondaryText" style={styles.hint}>
-        {status === 'recording'
-          ? recordingHint
-          : `Record ${MIN_VOICEPRINT_SAMPLE_SEC} to ${MAX_VOICEPRINT_SAMPLE_SEC} seconds`}
+      <Text
+        aria-live="polite"
+        variant="subtitle"
+        color="secondaryText"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        style={styles.hint}
+      >
+        {hintsByStatus[status]}
       </Text>
       {isIdle ? (
         <RecordButton
