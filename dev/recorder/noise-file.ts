@@ -1,29 +1,10 @@
+import { createWavHeader, WAV_HEADER_SIZE_BYTES } from '@/recording/wav/wav-header';
+
 import type { StandInFile } from './stand-in-device';
 
-const SAMPLE_RATE_HZ = 16_000;
-const HEADER_SIZE_BYTES = 44;
+const BYTES_PER_SAMPLE = 1;
 /** A prime, so that a misplaced block of a power-of-two size changes the content. */
 const NOISE_PERIOD_BYTES = 8191;
-
-/** Returns the header of an 8-bit mono PCM WAV file. */
-function createWavHeader(fileSizeBytes: number): Uint8Array {
-  const header = new Uint8Array(HEADER_SIZE_BYTES);
-  const view = new DataView(header.buffer);
-  const encoder = new TextEncoder();
-  header.set(encoder.encode('RIFF'), 0);
-  view.setUint32(4, fileSizeBytes - 8, true);
-  header.set(encoder.encode('WAVEfmt '), 8);
-  view.setUint32(16, 16, true); // Format chunk size
-  view.setUint16(20, 1, true); // PCM
-  view.setUint16(22, 1, true); // Channel count
-  view.setUint32(24, SAMPLE_RATE_HZ, true);
-  view.setUint32(28, SAMPLE_RATE_HZ, true); // Bytes per second
-  view.setUint16(32, 1, true); // Bytes per frame
-  view.setUint16(34, 8, true); // Bits per sample
-  header.set(encoder.encode('data'), 36);
-  view.setUint32(40, fileSizeBytes - HEADER_SIZE_BYTES, true);
-  return header;
-}
 
 function createNoise(seed: number): Uint8Array {
   let state = seed;
@@ -35,7 +16,7 @@ function createNoise(seed: number): Uint8Array {
 
 /** Returns a WAV file of quiet noise that `seed` determines. No size of it is held in memory. */
 export function createNoiseFile(file: Omit<StandInFile, 'readRange'>, seed: number): StandInFile {
-  const header = createWavHeader(file.sizeBytes);
+  const header = createWavHeader(file.sizeBytes - WAV_HEADER_SIZE_BYTES, BYTES_PER_SAMPLE);
   const noise = createNoise(seed);
   return {
     ...file,

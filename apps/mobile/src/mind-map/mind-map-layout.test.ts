@@ -61,14 +61,7 @@ test('stacks topics in spoken order', () => {
 });
 
 test('limits the root to four lines', () => {
-  const root = {
-    id: 'root',
-    recordingId: 'recording',
-    parentId: null,
-    label: 'Long title '.repeat(7),
-    order: 0,
-    startMs: null,
-  };
+  const root = createNode('root', null, 'Long title '.repeat(7));
 
   expect(layOutMindMap([root], new Set())).toMatchObject([{ lineCount: 4 }]);
 });
