@@ -11,7 +11,8 @@ import type { LiveParentFunctions, LiveProcessFunctions } from './live-process';
 
 /** Voice detection for all streams shares one thread. A larger machine runs more API processes. */
 const MAX_CORE_COUNT = 16;
-const STREAM_COUNT_PER_CORE = 4;
+/** With more, finals leave too little idle time for partials to follow the speech. */
+const STREAM_COUNT_PER_CORE = 3;
 
 interface LiveEngineOptions {
   modelDirectory: string;

@@ -23,7 +23,7 @@ export interface LiveEngine {
   /** The languages that can be spoken. */
   languages: string[];
   translationPairs: LanguagePair[];
-  /** The most streams for which the engine delivers every final without falling behind. */
+  /** The most streams for which the engine delivers partials and finals without falling behind. */
   maxStreamCount: number;
   openStream(request: LiveRequest, onLine: (line: LiveLine) => void): LiveStream;
   close(): Promise<void>;

@@ -1,6 +1,7 @@
 import { getDurationMs, getEnclosingRange, type TimeRange } from '../audio/time-range';
 import type { VoiceDetector } from '../speech/voice-detector';
 import { joinWords, splitWords, type Word } from '../speech/word';
+import { type Hypothesis, recognizeWindow, type WindowSize } from './recognize-window';
 import {
   countConfirmedWords,
   countWordsBeforeForcedBreak,
@@ -11,14 +12,15 @@ import {
 import { type Clip, createSpeechBuffer, MAX_UTTERANCE_MS, type Utterance } from './speech-buffer';
 import { getWordBoundary, listWordsAfter, type WordBoundary } from './word-boundary';
 
-/** The utterance is recognised this far into a silence, so that its final is ready in time. */
-const SPECULATION_PAUSE_MS = 64;
-/** An utterance is recognised with enough earlier speech to reach both of these lengths. */
-const MIN_CONTEXT_MS = 320;
-const MIN_CLIP_MS = 3_200;
-/** A partial recognises only this much recent audio, so its delay does not grow with the sentence. */
-const PARTIAL_WINDOW_MS = 1_600;
-const MIN_PARTIAL_INTERVAL_MS = 160;
+/** Shorter windows make finals faster, and raise the word error rate. */
+const DRAFT_WINDOW: WindowSize = { minDurationMs: 4_000, minOverlapMs: 2_400 };
+/** The model ends a sentence with a question mark only if it hears how the sentence began. */
+const QUESTION_WINDOW: WindowSize = { ...DRAFT_WINDOW, minOverlapMs: Infinity };
+const PARTIAL_WINDOW: WindowSize = { minDurationMs: 1_760, minOverlapMs: 960 };
+/** Bounds the speech that is left to recognise when a long sentence ends. */
+const MAX_DRAFT_INTERVAL_MS = 2_400;
+/** About twice a partial's recognition time, so that a final seldom waits for one. */
+const MIN_PARTIAL_INTERVAL_MS = 256;
 
 interface LiveTranscriberOptions {
   voiceDetector: VoiceDetector;
@@ -48,19 +50,17 @@ function convertToStreamTime(word: Word, clip: Clip, speechEndMs: number): Word 
 }
 
 /**
- * Streams with a model that recognises only whole clips. Partials come from a sliding window;
- * finals always come from recognising a whole utterance. One step runs at a time, and it reads the
- * newest audio when it starts, so no stale partial is ever queued.
+ * Streams with a model that recognises only whole clips. Partials come from a short sliding window,
+ * and finals from a longer one. One step runs at a time, and it reads the newest audio when it
+ * starts, so no stale partial is ever queued.
  */
 export function createLiveTranscriber(options: LiveTranscriberOptions): LiveTranscriber {
   const buffer = createSpeechBuffer(options.voiceDetector);
-  /** The words heard since the last final. */
-  let pendingWords: Word[] = [];
+  /** The words since the last final from which finals are taken. */
+  let draft: Hypothesis = { words: [], endMs: 0 };
+  /** The draft, extended with less accurate words for display. */
+  let partial = draft;
   let finalBoundary: WordBoundary = { positionMs: 0 };
-  /** The end of the speech that was last recognised. */
-  let recognizedMs = 0;
-  /** The end of the utterance when it was last recognised whole. */
-  let recognizedUtteranceEndMs = 0;
   let partialText = '';
   let isFlushing = false;
   let isClosed = false;
@@ -68,28 +68,28 @@ export function createLiveTranscriber(options: LiveTranscriberOptions): LiveTran
   let currentRun = Promise.resolve();
   let failure: Error | undefined;
 
-  /** Returns the words in the `durationMs` of speech before `endMs` that are not final yet. */
-  async function recognizeClip(endMs: number, durationMs: number): Promise<Word[]> {
-    const clip = buffer.readClip(endMs, durationMs);
+  /** Returns the words in `range` that are not final yet. */
+  async function recognizeRange(range: TimeRange): Promise<Word[]> {
+    const clip = buffer.readClip(range.endMs, getDurationMs(range));
     const words = await options.recognizeWords(clip.samples);
-    recognizedMs = endMs;
-    const streamWords = words.map((word) => convertToStreamTime(word, clip, endMs));
+    const streamWords = words.map((word) => convertToStreamTime(word, clip, range.endMs));
     return listWordsAfter(streamWords, finalBoundary);
   }
 
   function reportPartial(): void {
-    if (joinWords(pendingWords) !== partialText) {
-      partialText = joinWords(pendingWords);
-      const emptyRange = { startMs: recognizedMs, endMs: recognizedMs };
-      options.onPartial(pendingWords, partialText ? getEnclosingRange(pendingWords) : emptyRange);
+    const { words, endMs } = partial;
+    if (joinWords(words) !== partialText) {
+      partialText = joinWords(words);
+      options.onPartial(words, partialText ? getEnclosingRange(words) : { startMs: endMs, endMs });
     }
   }
 
-  /** If `wordCount` covers every pending word, the speech up to `endMs` is finished too. */
+  /** If `wordCount` covers the whole draft, the speech up to `endMs` is finished too. */
   async function finalizeWords(wordCount: number, endMs: number): Promise<void> {
-    const finalWords = pendingWords.slice(0, wordCount);
-    finalBoundary = getWordBoundary(pendingWords, wordCount, endMs);
-    pendingWords = pendingWords.slice(wordCount);
+    const finalWords = draft.words.slice(0, wordCount);
+    finalBoundary = getWordBoundary(draft.words, wordCount, endMs);
+    draft = { ...draft, words: draft.words.slice(wordCount) };
+    partial = draft;
     buffer.finalizeSpeechBefore(finalBoundary.positionMs);
     for (const sentence of splitWords(finalWords, isSentenceBoundary)) {
       await options.onFinal(sentence);
@@ -97,23 +97,19 @@ export function createLiveTranscriber(options: LiveTranscriberOptions): LiveTran
     }
   }
 
-  async function recognizeUtterance({ startMs, endMs }: Utterance): Promise<void> {
-    const clipDurationMs = Math.max(MIN_CLIP_MS, MIN_CONTEXT_MS + endMs - startMs);
-    pendingWords = await recognizeClip(endMs, clipDurationMs);
-    recognizedUtteranceEndMs = endMs;
-    const confirmedWordCount = countConfirmedWords(pendingWords, endMs);
-    const lastConfirmedWord = pendingWords[confirmedWordCount - 1];
+  async function updateDraft(utterance: Utterance): Promise<void> {
+    const windowSize = joinWords(draft.words).endsWith('?') ? QUESTION_WINDOW : DRAFT_WINDOW;
+    draft = await recognizeWindow(draft, utterance, windowSize, recognizeRange);
+    partial = draft;
+    const confirmedWordCount = countConfirmedWords(draft.words, draft.endMs);
+    const lastConfirmedWord = draft.words[confirmedWordCount - 1];
     if (lastConfirmedWord) {
       await finalizeWords(confirmedWordCount, lastConfirmedWord.endMs);
     }
   }
 
-  async function recognizeWindow({ endMs }: Utterance): Promise<void> {
-    const windowWords = await recognizeClip(endMs, MIN_CONTEXT_MS + PARTIAL_WINDOW_MS);
-    const windowStartMs = endMs - PARTIAL_WINDOW_MS;
-    const keptWords = pendingWords.filter((word) => word.startMs < windowStartMs);
-    const boundary = getWordBoundary(pendingWords, keptWords.length, windowStartMs);
-    pendingWords = [...keptWords, ...listWordsAfter(windowWords, boundary)];
+  async function updatePartial(utterance: Utterance): Promise<void> {
+    partial = await recognizeWindow(partial, utterance, PARTIAL_WINDOW, recognizeRange);
   }
 
   /** Returns the next step towards a final that is due. */
@@ -124,32 +120,34 @@ export function createLiveTranscriber(options: LiveTranscriberOptions): LiveTran
     }
     const pauseMs = isFlushing ? Infinity : utterance.pauseMs;
     const isTooLong = getDurationMs(utterance) >= MAX_UTTERANCE_MS;
-    if (utterance.endMs > recognizedUtteranceEndMs) {
+    if (utterance.endMs > draft.endMs) {
       const isDue = isTooLong || pauseMs >= SENTENCE_END_PAUSE_MS;
-      return isDue ? () => recognizeUtterance(utterance) : undefined;
+      return isDue ? () => updateDraft(utterance) : undefined;
     }
     if (isTooLong) {
-      return () => finalizeWords(countWordsBeforeForcedBreak(pendingWords), utterance.endMs);
+      return () => finalizeWords(countWordsBeforeForcedBreak(draft.words), utterance.endMs);
     }
-    const isDue = pauseMs >= getFinalizingPauseMs(pendingWords);
-    return isDue ? () => finalizeWords(pendingWords.length, utterance.endMs) : undefined;
+    const isDue = pauseMs >= getFinalizingPauseMs(draft.words);
+    return isDue ? () => finalizeWords(draft.words.length, utterance.endMs) : undefined;
   }
 
   /** Returns a step that only makes text appear sooner. */
   function findOptionalStep(): Step | undefined {
     const utterance = buffer.findUtterance();
-    if (!utterance || utterance.endMs <= recognizedUtteranceEndMs || !options.hasIdleCore()) {
+    if (!utterance || utterance.endMs <= draft.endMs || !options.hasIdleCore()) {
       return undefined;
     }
     const hasNewSentence =
-      countConfirmedWords(pendingWords, utterance.endMs) >
-      countConfirmedWords(pendingWords, recognizedUtteranceEndMs);
-    if (hasNewSentence || utterance.pauseMs >= SPECULATION_PAUSE_MS) {
-      return () => recognizeUtterance(utterance);
+      countConfirmedWords(partial.words, utterance.endMs) >
+      countConfirmedWords(partial.words, draft.endMs);
+    const isDraftStale =
+      utterance.endMs - Math.max(utterance.startMs, draft.endMs) >= MAX_DRAFT_INTERVAL_MS;
+    // Any pause can turn out to end the sentence, so recognition starts with its first frame.
+    if (hasNewSentence || isDraftStale || utterance.pauseMs > 0) {
+      return () => updateDraft(utterance);
     }
-    const isPartialDue =
-      utterance.pauseMs === 0 && utterance.endMs - recognizedMs >= MIN_PARTIAL_INTERVAL_MS;
-    return isPartialDue ? () => recognizeWindow(utterance) : undefined;
+    const isPartialDue = utterance.endMs - partial.endMs >= MIN_PARTIAL_INTERVAL_MS;
+    return isPartialDue ? () => updatePartial(utterance) : undefined;
   }
 
   async function runSteps(): Promise<void> {

@@ -115,10 +115,7 @@ export function createSpeechBuffer(voiceDetector: VoiceDetector) {
   function readClip(speechEndMs: number, durationMs: number): Clip {
     const endMs = speechEndMs + TRAILING_PADDING_MS;
     const speech = readSpeech(endMs);
-    const samples = getLastSamples(
-      speech.samples,
-      LEADING_PADDING_MS + durationMs + TRAILING_PADDING_MS,
-    );
+    const samples = getLastSamples(speech.samples, durationMs + TRAILING_PADDING_MS);
     const offsetMs = endMs - convertSampleCountToMs(samples.length);
     const skippedMs = speech.speechStartMs - contextEndMs;
     return {

@@ -23,15 +23,41 @@ export function getWordBoundary(words: Word[], wordCount: number, endMs: number)
   return { positionMs: Math.round((previousWord.startMs + nextWord.startMs) / 2), previousWord };
 }
 
-/** Locates `boundary` by its previous word, or by its time if that word was heard differently. */
-export function listWordsAfter(words: Word[], { positionMs, previousWord }: WordBoundary): Word[] {
-  const shiftsMs = words.map((word) =>
-    previousWord && getSpelling(word) === getSpelling(previousWord)
-      ? Math.abs(word.startMs - previousWord.startMs)
+/** Returns the index of `word` in another recognition of its audio, or -1. */
+function findWordIndex(words: Word[], word: Word): number {
+  const shiftsMs = words.map((candidate) =>
+    getSpelling(candidate) === getSpelling(word)
+      ? Math.abs(candidate.startMs - word.startMs)
       : Infinity,
   );
   const minShiftMs = Math.min(...shiftsMs);
-  return minShiftMs <= MAX_START_SHIFT_MS
-    ? words.slice(shiftsMs.indexOf(minShiftMs) + 1)
-    : words.filter((word) => word.startMs >= positionMs);
+  return minShiftMs <= MAX_START_SHIFT_MS ? shiftsMs.indexOf(minShiftMs) : -1;
+}
+
+/** Locates `boundary` by its previous word, or by its time if that word was heard differently. */
+export function listWordsAfter(words: Word[], { positionMs, previousWord }: WordBoundary): Word[] {
+  const previousIndex = previousWord ? findWordIndex(words, previousWord) : -1;
+  return previousIndex === -1
+    ? words.filter((word) => word.startMs >= positionMs)
+    : words.slice(previousIndex + 1);
+}
+
+/**
+ * Merges two recognitions of overlapping audio at `positionMs`. Where they disagree, a cut can repeat
+ * or drop a word, so it moves to after the next word that both contain.
+ */
+export function mergeWords(earlierWords: Word[], laterWords: Word[], positionMs: number): Word[] {
+  const minWordCount = earlierWords.filter((word) => word.startMs < positionMs).length;
+  if (minWordCount === 0) {
+    return laterWords;
+  }
+  // The last word's punctuation comes from the end of its clip.
+  const sharedIndex = earlierWords
+    .slice(0, -1)
+    .findIndex(
+      (word, index) => index + 1 >= minWordCount && findWordIndex(laterWords, word) !== -1,
+    );
+  const wordCount = Math.max(minWordCount, sharedIndex + 1);
+  const boundary = getWordBoundary(earlierWords, wordCount, positionMs);
+  return [...earlierWords.slice(0, wordCount), ...listWordsAfter(laterWords, boundary)];
 }

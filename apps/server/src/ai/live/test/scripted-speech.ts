@@ -20,14 +20,16 @@ function listFrameValues(samples: Float32Array): number[] {
   );
 }
 
-/** Like the real model, ends whatever it hears with a full stop. */
+/** Like the real model, ends whatever it hears with a full stop, or a question mark after "Why". */
 function decodeWords(samples: Float32Array, spokenWords: string[]): Word[] {
   const values = listFrameValues(samples);
   const wordNumbers = [...new Set(values)].filter((value) => value > 0);
+  const isQuestion = wordNumbers.some((wordNumber) => spokenWords[wordNumber - 1] === 'Why');
+  const endMark = isQuestion ? '?' : '.';
   return wordNumbers.map((wordNumber) => {
     const text = spokenWords[wordNumber - 1];
     return {
-      text: wordNumber === wordNumbers.at(-1) ? text.replace(/(\w)$/, '$1.') : text,
+      text: wordNumber === wordNumbers.at(-1) ? text.replace(/(\w)$/, `$1${endMark}`) : text,
       startMs: values.indexOf(wordNumber) * VOICE_FRAME_MS,
       endMs: (values.lastIndexOf(wordNumber) + 1) * VOICE_FRAME_MS,
     };
