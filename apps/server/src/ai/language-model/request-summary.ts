@@ -1,10 +1,10 @@
 import { foldSearchText } from '@earmark/contract/search-text';
-import type { LineReference, SummaryRequest, SummaryResponse } from '@earmark/contract/summaries';
+import type { SummaryRequest, SummaryResponse } from '@earmark/contract/summaries';
 import { normalizeSingleLine } from '@earmark/contract/text-fields';
 
 import { resolveDueDate } from '../text-analysis/actions/due-dates';
 import { SECTION_HEADINGS } from '../text-analysis/summary/section-headings';
-import { renderSummary } from '../text-analysis/summary/summary-document';
+import { createLineReference, renderSummary } from '../text-analysis/summary/summary-document';
 import type { GenerationOptions } from '../text-analysis/text-engine';
 import type { LanguageModelSettings } from './chat-client';
 import { createTranscriptLines, generateInChunks, type InputLine } from './chunked-generation';
@@ -16,10 +16,6 @@ import {
   hasSubheadings,
   MAX_KEY_POINT_COUNT,
 } from './summary-prompt';
-
-function createLineReference({ text, segments }: InputLine): LineReference {
-  return { text, segmentIds: segments.map(({ id }) => id) };
-}
 
 /** Marks the line that was being spoken, or had just been spoken, at each bookmark. */
 function markBookmarkedLines(lines: InputLine[], bookmarkTimesMs: number[]): InputLine[] {

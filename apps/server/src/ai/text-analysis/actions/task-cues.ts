@@ -1,7 +1,8 @@
 import { createWordSet } from '@earmark/contract/retrieval-terms';
 
+import { matchDate } from '../statements/date-phrases';
 import { joinNormalForms, type Word } from '../statements/statement';
-import { createAlternation, createCuePattern } from '../statements/vocabulary';
+import { createAlternation, createCuePattern, MONTH_WORDS } from '../statements/vocabulary';
 
 export const RESPONSIBILITY = '(?:in charge of|responsible for|taking care of|handling)';
 
@@ -48,7 +49,7 @@ export const NON_TASK_PATTERN = new RegExp(
     agree, assume, suppose, imagine, hope, feel, hear, understand, notice, remember, forget, admit,
     wonder, receive, do what, bet, seem, become, happen, cost, depend, end up, lose, wait, stop, continue, note, realize,
     mention, skip, thank, welcome, repeat, introduce(?! \\S+ to), explain, describe, elaborate, interrupt, excuse,
-    (?:show|tell|ask|give|take|walk) you, tell (?:me|us), talk(?! to| with), speak(?! to| with),
+    (?:show|tell|ask|give|keep|take|walk) you, tell (?:me|us), talk(?! to| with), speak(?! to| with),
     (?:start|begin)(?: off| out)?(?: with| by|$), kick off, move on, turn (?:\\S+ ){0,2}over to, finish up, figure that, try (?:do|not), learn, cover(?! for), stand by, work (?:with|on) that, get (?:started|going|to|into|there),
     go (?:to (?:\\S+ )?next|on|ahead|back|with|for|into|first), come(?! up with), look like, make (?:it|that), enjoy, wrap up, write (?:down th(?:is|at)|th(?:is|at) down), (?:start|put) you on, find that, call it,
     (?:call|close|end|open|start|finish) th(?:e|is|at) meeting, hand over to, take (?:\\S+ ){1,2}(?:minutes|hours|days|weeks|months)
@@ -60,12 +61,11 @@ export const IMMEDIATE_PATTERN = createCuePattern(`
   (?<!from )now, here, quick(?:ly)?, briefly, (?:during|in) this meeting, in a (?:second|minute|moment)
 `);
 
-const DEADLINE_PATTERN = createCuePattern(`
-  (?:mon|tues|wednes|thurs|fri|satur|sun)day, tomorrow, tonight, (?:by|later) today, today$, asap,
-  as soon as possible, (?:next|this) (?:week|weekend|month|sprint), this (?:afternoon|evening),
-  next (?:time|meeting|class), (?:after|before) (?:the|this|our) (?:meeting|call), (?:after|before) lunch,
-  end of (?:the )?(?:day|week|month|quarter), (?:with)?in (?:\\S+ ){1,3}(?:days|weeks?), in the meantime,
-  by (?:noon|the \\d+\\w\\w), (?:by|on|before|due) (?:\\S+ ){0,3}(?:january|february|march|april|may|june|july|august|september|october|november|december)
+/** Deadlines that name no day. */
+const RELATIVE_DEADLINE_PATTERN = createCuePattern(`
+  asap, as soon as possible, next (?:time|meeting|class), (?:after|before) (?:the|this|our) (?:meeting|call),
+  (?:after|before) lunch, (?:with)?in (?:\\S+ ){1,3}(?:days|weeks?), in the meantime, by noon,
+  (?:by|on|before|due) (?:\\S+ ){0,3}(?:${[...MONTH_WORDS].join('|')})
 `);
 
 export function startsWithTaskVerb(words: Word[]): boolean {
@@ -73,5 +73,5 @@ export function startsWithTaskVerb(words: Word[]): boolean {
 }
 
 export function hasDeadline(words: Word[]): boolean {
-  return DEADLINE_PATTERN.test(joinNormalForms(words));
+  return matchDate(words) !== undefined || RELATIVE_DEADLINE_PATTERN.test(joinNormalForms(words));
 }

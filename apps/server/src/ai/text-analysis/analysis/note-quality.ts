@@ -1,5 +1,11 @@
 import { isSubjectPronoun, opensClause } from '../statements/grammar';
-import { isNoun, joinNormalForms, type Statement, type Word } from '../statements/statement';
+import {
+  isEnglish,
+  isNoun,
+  joinNormalForms,
+  type Statement,
+  type Word,
+} from '../statements/statement';
 import { createCuePattern, isNumber } from '../statements/vocabulary';
 import { isAnnouncement } from './announcements';
 import { countWordingDefects } from './wording-defects';
@@ -19,7 +25,8 @@ const IMPORTANCE_PATTERN = createCuePattern(`
   decided, agreed, deadline, found, shows?, because, means, recommend, need to, should
 `);
 
-const AMOUNT_PATTERN = /[$€£%]|\b(?:percent|dollars|euros?)\b/i;
+const AMOUNT_PATTERN = /[$€£%]|\b(?:percent|dollars|euros?)\b/gi;
+const MAX_REWARDED_AMOUNT_COUNT = 3;
 /** A remark about oneself or the listener is seldom a point of the whole recording. */
 const PERSONAL_PATTERN = /\b(?:i|my|your?)\b/i;
 
@@ -47,8 +54,7 @@ export function rateWording(words: Word[]): number {
 /** Returns a multiplier around 1: higher for a definite claim, lower for small talk or poor wording. */
 export function rateStatement(statement: Statement): number {
   const { text, words, cueText } = statement;
-  // Only English statements have cue text.
-  if (cueText === '') {
+  if (!isEnglish(statement)) {
     return 1;
   }
   return (
@@ -56,12 +62,18 @@ export function rateStatement(statement: Statement): number {
     multiplyFactors([
       [1.25, IMPORTANCE_PATTERN.test(cueText)],
       [1.25, words.some(({ normal }) => normal !== 'one' && isNumber(normal))],
-      [1.25, AMOUNT_PATTERN.test(text)],
-      [0.8, PERSONAL_PATTERN.test(text)],
-      [0.8, !opensClause(words)],
+      [1.25, Math.min(MAX_REWARDED_AMOUNT_COUNT, text.match(AMOUNT_PATTERN)?.length ?? 0)],
       [0.1, SMALL_TALK_PATTERN.test(joinNormalForms(words))],
       [0.2, isAnnouncement(statement)],
       [0.3, !words.some((word) => isNoun(word) && word.term !== undefined)],
     ])
   );
+}
+
+/** Returns 1 for a statement that opens with its subject and is impersonal, as written notes are. */
+export function rateStyle({ text, words }: Statement): number {
+  return multiplyFactors([
+    [0.8, PERSONAL_PATTERN.test(text)],
+    [0.8, !opensClause(words)],
+  ]);
 }

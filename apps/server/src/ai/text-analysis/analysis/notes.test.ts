@@ -39,3 +39,11 @@ test('removes "just so you know"', () => {
     'The office closes at noon.',
   ]);
 });
+
+test('joins a reply to its question in Spanish', () => {
+  const segments = createSegments(['Ana: ¿Cuándo estará lista?', 'Luis: El quince de marzo.']);
+
+  expect(analyzeTranscript({ language: 'es', segments }).notes).toMatchObject([
+    { text: '¿Cuándo estará lista? El quince de marzo.' },
+  ]);
+});

@@ -1,13 +1,12 @@
 import type { SourceSegment } from '@earmark/contract/segments';
-import type { LineReference } from '@earmark/contract/summaries';
 
 import { matchDate } from '../statements/date-phrases';
 import { opensQuestion } from '../statements/grammar';
 import { isShortAnswer } from '../statements/replies';
-import { hasTag, isNoun, listTerms, type Statement } from '../statements/statement';
+import { hasTag, isEnglish, isNoun, listTerms, type Statement } from '../statements/statement';
 import { isAnnouncement } from './announcements';
 import { statesDecision } from './decisions';
-import { rateStatement } from './note-quality';
+import { rateStatement, rateStyle } from './note-quality';
 import type { Revisions } from './revisions';
 
 const MAX_NOTE_WORD_COUNT = 48;
@@ -34,13 +33,6 @@ export interface Note {
   emphasis: number;
 }
 
-export function createLineReference({
-  text,
-  segments,
-}: Pick<Note, 'text' | 'segments'>): LineReference {
-  return { text, segmentIds: segments.map(({ id }) => id) };
-}
-
 function canStandAlone(statement: Statement): boolean {
   return (
     statement.isWellFormed &&
@@ -61,7 +53,7 @@ function isClearQuestion(statement: Statement): boolean {
     statement.isQuestion &&
     statement.isWellFormed &&
     !statement.isDependent &&
-    opensQuestion(statement.words) &&
+    (!isEnglish(statement) || opensQuestion(statement.words)) &&
     listTerms(statement.words).length > 0
   );
 }
@@ -74,6 +66,9 @@ function completesQuestion(reply: Statement, question: Statement): boolean {
   const questionTerms = listTerms(question.words);
   const replyTerms = listTerms(reply.words);
   const repeatsSubject = replyTerms.some((term) => questionTerms.includes(term));
+  if (!isEnglish(reply)) {
+    return !repeatsSubject && question.words.length + reply.words.length <= MAX_PAIRED_WORD_COUNT;
+  }
   const hasFact = reply.words.some((word) => hasTag(word, 'NUM', 'PROPN')) || statesDecision(reply);
   const isSelfContained =
     canStandAlone(reply) && (repeatsSubject || replyTerms.length > MAX_TERSE_REPLY_TERM_COUNT);
@@ -133,7 +128,7 @@ export function createNote(
       rateStatement(statement),
       ...sources.filter((source) => !isAnnouncement(source)).map(rateStatement),
     ),
-    emphasis: sources.length > 1 ? PAIRED_EMPHASIS : 1,
+    emphasis: rateStyle(statement) * (sources.length > 1 ? PAIRED_EMPHASIS : 1),
   };
 }
 

@@ -1,5 +1,5 @@
 import { isFiniteVerb, isImperative, isSubjectPronoun } from '../statements/grammar';
-import { endsWithPause, hasTag, isNoun, type Word } from '../statements/statement';
+import { endsWithPause, hasTag, isNoun, joinNormalForms, type Word } from '../statements/statement';
 
 const FINITE_AUXILIARY_PATTERN =
   /^(?:is|are|was|were|has|does|can|will|[cw]ould|should|might|must)$|'(?:t|re|ve|ll|d|m)$|^(?:it|that|there|he|she|let)'s$/;
@@ -64,8 +64,21 @@ function hasStrayCapital(words: Word[]): boolean {
   return words.some(
     ({ text }, index) =>
       index > 0 &&
-      /^(?:The|So|And|But|It|We|You|That|This)\b/.test(text) &&
+      /^(?:The|So|And|But|If|It|We|You|That|This)\b/.test(text) &&
       /^[a-z]/.test(words[index + 1]?.text ?? ''),
+  );
+}
+
+/** Written text has a comma before the "so" of "we pass in a list so remember the order". */
+function hasUnpunctuatedSo(words: Word[]): boolean {
+  return words.some(
+    ({ normal }, index) =>
+      normal === 'so' &&
+      isNoun(words[index - 1]) &&
+      !endsWithPause(words[index - 1]) &&
+      !/^(?:that|far|much|\S+ (?:can|could))\b/.test(
+        joinNormalForms(words.slice(index + 1, index + 3)),
+      ),
   );
 }
 
@@ -76,6 +89,7 @@ export function countWordingDefects(words: Word[]): number {
     Number(words.some(({ text }) => /[—…]$/.test(text))) +
     Number(hasRestartedSubject(words)) +
     Number(hasStrayCapital(words)) +
+    Number(hasUnpunctuatedSo(words)) +
     countRunOns(words) +
     countRepeatedPairs(words)
   );

@@ -60,6 +60,16 @@ test('keeps the "No" of a reply', () => {
   );
 });
 
+test('answers with the decision on an announced topic', () => {
+  const segments = createSegments([
+    'Ana: The next item is the venue.',
+    'Ben: The hotel is closed.',
+    "Ana: Let's go with the loft.",
+  ]);
+
+  expect(getAnswerText('Which venue did we choose?', segments)).toBe("Let's go with the loft. [1]");
+});
+
 test('matches a synonym of a keyword', () => {
   const segments = createSegments(['The price of the van is 9,000 euros.']);
 

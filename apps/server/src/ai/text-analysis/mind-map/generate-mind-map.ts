@@ -16,10 +16,7 @@ const MAX_SENTENCE_DETAIL_COUNT = 3;
 const MAX_DETAIL_COUNT = 4;
 const MIN_DETAIL_QUALITY = 0.75;
 const MIN_DETAIL_TERM_COUNT = 3;
-
 const MIN_PHRASE_MENTION_COUNT = 2;
-/** A lone noun says little unless the topic keeps returning to it. */
-const MIN_SINGLE_WORD_MENTION_COUNT = 5;
 
 interface Detail {
   text: string;
@@ -58,7 +55,8 @@ function selectDetails(topic: Topic, notes: Note[], topicLabels: string[]): Deta
     topic.keyPhrases.filter(
       ({ text, terms, count, firstStatement }) =>
         !topicLabels.includes(capitalizeText(text)) &&
-        count >= (terms.length > 1 ? MIN_PHRASE_MENTION_COUNT : MIN_SINGLE_WORD_MENTION_COUNT) &&
+        terms.length > 1 &&
+        count >= MIN_PHRASE_MENTION_COUNT &&
         firstStatement.isWellFormed &&
         !terms.some((term) => usedTerms.has(term)),
     ),

@@ -10,11 +10,12 @@ const DAY = createAlternation(`
   (?:next |this )?(?:mon|tues|wednes|thurs|fri|satur|sun)day, today, tomorrow, tonight,
   (?:next|this) (?:week|weekend|month|sprint|afternoon|evening),
   (?:the )?end of (?:the |this |next )?(?:day|week|month|quarter),
-  (?:${[...MONTH_WORDS].join('|')}) (?:the )?(?:${ORDINAL}|\\d\\d?), the ${ORDINAL}(?=$| (?:at|instead|then)\\b)
+  (?:${[...MONTH_WORDS].join('|')}) (?:the )?(?:${ORDINAL}|\\d\\d?), the ${ORDINAL}(?=$| (?:and|at|instead|then)\\b)
 `);
 
+/** Without a preposition, "the second" is seldom a date. */
 const DATE_PATTERN = new RegExp(
-  `\\b(?:(?:by|on|before) )?${DAY}(?: (?:morning|afternoon|evening|night))?\\b(?!')`,
+  `\\b(?!the (?:first|second|third))(?:(?:by|on|before) )?${DAY}(?: (?:morning|afternoon|evening|night))?\\b(?!')`,
 );
 
 /** Returns the first phrase that names a day, with its preposition: "by Friday morning". */

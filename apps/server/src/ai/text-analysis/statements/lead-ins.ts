@@ -1,5 +1,11 @@
 import { opensClause } from './grammar';
-import { countLeadingWords, endsWithPause, joinNormalForms, type Word } from './statement';
+import {
+  countLeadingWords,
+  endsWithPause,
+  joinNormalForms,
+  matchPhrase,
+  type Word,
+} from './statement';
 import { createAlternation, DAY_WORDS, isNumber } from './vocabulary';
 
 const LEAD_IN_PATTERN = new RegExp(
@@ -26,22 +32,21 @@ const PAUSED_LEAD_IN_PATTERN = new RegExp(
 );
 
 const TAG_PATTERN = new RegExp(
-  ` ${createAlternation(`
+  `(?<=^| )${createAlternation(`
     right, okay, ok, so, yeah, yes, no, well, then, though, really, anyway, please, i think, i guess,
     i suppose, you see, (?:is|was|does|do|are|did|would|wo|ca)n't (?:it|we|you|they|he|she)
   `)}$`,
 );
 
 const TRAILER_PATTERN = new RegExp(
-  ` ${createAlternation(`
+  `(?<=^| )${createAlternation(`
     and, but, or, because, and then, (?<!(?:or|do|think|hope|did) )so, and so (?:on|forth),
     (?:or|and) (?:something|whatever|stuff|things)(?: like th(?:at|is))?, et ?cetera
   `)}$`,
 );
 
 function countTrailingWords(words: Word[], pattern: RegExp): number {
-  const matchedText = pattern.exec(` ${joinNormalForms(words.slice(-5))}`)?.[0] ?? '';
-  return matchedText.split(' ').length - 1;
+  return matchPhrase(words.slice(-5), pattern)?.phrase.length ?? 0;
 }
 
 function countLeadInWords(words: Word[]): number {

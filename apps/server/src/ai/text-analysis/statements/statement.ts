@@ -32,6 +32,11 @@ export interface Statement {
   isDependent: boolean;
 }
 
+/** Only English statements have cue text and real parts of speech. */
+export function isEnglish({ cueText }: Statement): boolean {
+  return cueText !== '';
+}
+
 export function listSegments(words: SpokenWord[]): SourceSegment[] {
   return [...new Set(words.map(({ segment }) => segment))];
 }

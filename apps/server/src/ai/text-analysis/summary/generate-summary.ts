@@ -12,7 +12,7 @@ import {
   listSubstantialNotes,
   type TranscriptAnalysis,
 } from '../analysis/analyze-transcript';
-import { createLineReference, type Note } from '../analysis/notes';
+import type { Note } from '../analysis/notes';
 import { excludeNotes, sortNotes } from '../analysis/select-notes';
 import { truncateText } from '../statements/note-text';
 import { listTerms } from '../statements/statement';
@@ -20,7 +20,7 @@ import { selectBookmarkedNotes, selectKeyPoints } from './key-points';
 import { writeOverview } from './overview';
 import { SECTION_HEADINGS, type SectionHeading } from './section-headings';
 import { excludeTasks, isTopicSection, type NoteGroup, SECTION_WRITERS } from './sections';
-import { renderSummary } from './summary-document';
+import { createLineReference, renderSummary } from './summary-document';
 
 const PRESENTATION_TEMPLATES: SummaryTemplate[] = ['class', 'speech', 'interview'];
 /** A recording with so few statements is its own summary. */

@@ -2,7 +2,7 @@ import type { LineReference, SummaryTemplate } from '@earmark/contract/summaries
 
 import type { TranscriptAnalysis } from '../analysis/analyze-transcript';
 import { type KeyPhrase, rankKeyPhrases, selectDistinctPhrases } from '../analysis/key-phrases';
-import { createLineReference } from '../analysis/notes';
+import { createLineReference } from './summary-document';
 
 /** A shorter recording is covered by its other key points. */
 const MIN_WORD_COUNT = 400;

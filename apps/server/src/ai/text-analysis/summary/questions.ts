@@ -29,7 +29,8 @@ const PROMPT_PATTERN =
 function listQuestions(statements: Statement[]): Note[] {
   return statements.flatMap((statement, statementIndex) => {
     const { words, text, isQuestion, isWellFormed } = statement;
-    const isAsked = isQuestion || PROMPT_PATTERN.test(text);
+    const isQuoted = /^["“]/.test(text);
+    const isAsked = (isQuestion && !isQuoted) || PROMPT_PATTERN.test(text);
     const isReadable =
       isWellFormed && words.length <= MAX_QUESTION_WORD_COUNT && listTerms(words).length > 0;
     return isAsked && isReadable ? createNote([statement], statement, statementIndex) : [];

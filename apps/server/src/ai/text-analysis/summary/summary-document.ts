@@ -1,4 +1,5 @@
 import { escapeMarkdown } from '@earmark/contract/markdown';
+import type { SourceSegment } from '@earmark/contract/segments';
 import type {
   GeneratedActionItem,
   LineReference,
@@ -20,6 +21,16 @@ interface SummaryDocument {
   keyPoints: LineReference[];
   sections: SummarySection[];
   actionItems: GeneratedActionItem[];
+}
+
+export function createLineReference({
+  text,
+  segments,
+}: {
+  text: string;
+  segments: SourceSegment[];
+}): LineReference {
+  return { text, segmentIds: segments.map(({ id }) => id) };
 }
 
 function renderGroup({ subheading, lines }: LineGroup): string {
