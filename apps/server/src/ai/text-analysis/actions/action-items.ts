@@ -183,16 +183,19 @@ function mergeRepeatedTasks(tasks: Task[]): Task[] {
 
 /** Returns the tasks of an English conversation, in spoken order. */
 export function findTasks(conversation: Conversation): Task[] {
-  const { statements, speakerLabels } = conversation;
+  const { statements, speakerLabels, revisions } = conversation;
   const tasks = statements.flatMap((statement, index) =>
     listMentions(statement, statements[index - 1], speakerLabels).flatMap(
       (mention) => createTask(mention, statement, index, conversation) ?? [],
     ),
   );
-  // "I'll do it" accepts the task before it and is not a second one.
-  const acceptances = new Set(tasks.map(({ acceptance }) => acceptance));
+  // "I'll do it" and "Push it to Friday" refer to an earlier task and are not further ones.
+  const remarks = new Set([
+    ...tasks.map(({ acceptance }) => acceptance),
+    ...Array.from(revisions.values(), ({ statement }) => statement),
+  ]);
   return mergeRepeatedTasks(
-    tasks.filter(({ statement }) => !(statement.isDependent && acceptances.has(statement))),
+    tasks.filter(({ statement }) => !(statement.isDependent && remarks.has(statement))),
   );
 }
 

@@ -108,9 +108,11 @@ function findPassiveMention(clause: Word[]): TaskMention | undefined {
     PASSIVE_TASK_PATTERN.test(joinNormalForms(clause)) &&
     hasDeadline(clause) &&
     !clause.some(({ normal }) => isNegation(normal));
-  return isPassiveTask
-    ? { words: clause, owner: 'nobody', name: [], strength: PASSIVE_STRENGTH }
-    : undefined;
+  if (!isPassiveTask) {
+    return undefined;
+  }
+  const name = endsWithPause(clause[0]) ? findTrailingName(clause.slice(0, 1)) : [];
+  return { words: clause.slice(name.length), owner: 'nobody', name, strength: PASSIVE_STRENGTH };
 }
 
 /** Returns the task in `clause`, if it has one. A question has one only when it is a request. */

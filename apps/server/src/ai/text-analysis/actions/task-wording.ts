@@ -133,10 +133,14 @@ export function replaceDate(task: Word[], newDate: Word[]): Word[] {
   if (!date || otherDates.length > 0) {
     return task;
   }
-  return appendPhrase(
-    task.filter((word) => !date.includes(word)),
-    newDate,
-  );
+  // "On Monday" becomes "on Tuesday", but not "on tomorrow".
+  const needsPreposition = !/^(?:by|on|before|to\w+|next|this)$/.test(newDate[0]?.normal ?? '');
+  const replacedWords = needsPreposition && hasTag(date[0], 'ADP') ? date.slice(1) : date;
+  const startIndex = task.findIndex((word) => word === replacedWords[0]);
+  return [
+    ...appendPhrase(task.slice(0, startIndex), newDate.map(removeClosingPunctuation)),
+    ...task.slice(startIndex + replacedWords.length),
+  ];
 }
 
 /** Splits "call Bob today and pay the rent by Friday" into tasks that each have a deadline. */

@@ -25,7 +25,7 @@ const IMPORTANCE_PATTERN = createCuePattern(`
   decided, agreed, deadline, found, shows?, because, means, recommend, need to, should
 `);
 
-const AMOUNT_PATTERN = /[$€£%]|\b(?:percent|dollars|euros?)\b/gi;
+const UNIT_PATTERN = /^(?:percent|[bm]illion|dollars|euros?|pounds)$/;
 const MAX_REWARDED_AMOUNT_COUNT = 3;
 /** A remark about oneself or the listener is seldom a point of the whole recording. */
 const PERSONAL_PATTERN = /\b(?:i|my|your?)\b/i;
@@ -34,6 +34,15 @@ const MAX_UNPENALIZED_WORD_COUNT = 26;
 const VAGUE_WORD_PATTERN =
   /^(?:things?|stuff|something|anything|whatever|like|maybe|just|here|bit|kind|sort|guess|say|okay|ok|well|one|think)$/;
 const PRONOUN_PATTERN = /^(?:i|me|you|it|this|that|these|those|they|them|he|she)(?:'\w+)?$/;
+
+/** Counts sums of money, percentages and large quantities. */
+function countAmounts(words: Word[]): number {
+  return words.filter(
+    ({ text, normal }, index) =>
+      isNumber(normal) &&
+      (/[$€£%]/.test(text) || UNIT_PATTERN.test(words[index + 1]?.normal ?? '')),
+  ).length;
+}
 
 function multiplyFactors(adjustments: [factor: number, count: number | boolean][]): number {
   return adjustments.reduce((product, [factor, count]) => product * factor ** Number(count), 1);
@@ -53,7 +62,7 @@ export function rateWording(words: Word[]): number {
 
 /** Returns a multiplier around 1: higher for a definite claim, lower for small talk or poor wording. */
 export function rateStatement(statement: Statement): number {
-  const { text, words, cueText } = statement;
+  const { words, cueText } = statement;
   if (!isEnglish(statement)) {
     return 1;
   }
@@ -62,7 +71,7 @@ export function rateStatement(statement: Statement): number {
     multiplyFactors([
       [1.25, IMPORTANCE_PATTERN.test(cueText)],
       [1.25, words.some(({ normal }) => normal !== 'one' && isNumber(normal))],
-      [1.25, Math.min(MAX_REWARDED_AMOUNT_COUNT, text.match(AMOUNT_PATTERN)?.length ?? 0)],
+      [1.25, Math.min(MAX_REWARDED_AMOUNT_COUNT, countAmounts(words))],
       [0.1, SMALL_TALK_PATTERN.test(joinNormalForms(words))],
       [0.2, isAnnouncement(statement)],
       [0.3, !words.some((word) => isNoun(word) && word.term !== undefined)],

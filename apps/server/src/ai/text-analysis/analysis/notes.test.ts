@@ -47,3 +47,9 @@ test('joins a reply to its question in Spanish', () => {
     { text: '¿Cuándo estará lista? El quince de marzo.' },
   ]);
 });
+
+test('keeps a conditional command whose verb is also a noun', () => {
+  expect(listNoteTexts(['If you get chest pain, call 911.'])).toEqual([
+    'If you get chest pain, call 911.',
+  ]);
+});

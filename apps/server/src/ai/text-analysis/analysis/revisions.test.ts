@@ -59,14 +59,14 @@ test('keeps a task that is taken on again after it was cancelled', () => {
   expect(summarizeLines(lines).actionItems).toMatchObject([{ assigneeName: 'Ana' }]);
 });
 
-test.each([
-  ['Actually, make that Tuesday.', 'Order the shirts Tuesday'],
-  ['No wait, on Tuesday.', 'Order the shirts on Tuesday'],
-])('moves the due date after "%s"', (line, text) => {
-  expect(summarizeLines(["I'll order the shirts on Monday.", line]).actionItems).toMatchObject([
-    { text, dueDate: '2027-01-12' },
-  ]);
-});
+test.each(['Actually, make that Tuesday.', 'No wait, on Tuesday.', "Let's push it to Tuesday."])(
+  'moves the due date after "%s"',
+  (line) => {
+    expect(summarizeLines(["I'll order the shirts on Monday.", line]).actionItems).toMatchObject([
+      { text: 'Order the shirts on Tuesday', dueDate: '2027-01-12' },
+    ]);
+  },
+);
 
 test('quotes a corrected number beside its task', () => {
   expect(summarizeLines(["I'll bring 5 samples.", 'Make that 6.']).actionItems).toMatchObject([

@@ -66,6 +66,11 @@ export function findAnnouncedLabel(
   return phrase && isPlausible && phrase.text.length <= MAX_LABEL_LENGTH ? phrase : undefined;
 }
 
+/** A phrase that occurs once, in a question, was not taken up by the reply. */
+function isDiscussedPhrase({ count, firstStatement }: KeyPhrase): boolean {
+  return count > 1 || !firstStatement.isQuestion;
+}
+
 /** Returns the labelled topics in spoken order. A passage with no noun joins the topic before it. */
 export function findTopics(
   statements: Statement[],
@@ -77,7 +82,9 @@ export function findTopics(
   const isUnused = ({ terms }: LabelPhrase) => !usedPhraseKeys.has(terms.join(' '));
   for (const topicStatements of splitTopics(statements)) {
     const termWeights = computeTopicWeights(topicStatements, transcriptWeights);
-    const phrases = rankKeyPhrases(topicStatements, termWeights).filter(isUnused);
+    const phrases = rankKeyPhrases(topicStatements, termWeights)
+      .filter(isUnused)
+      .filter(isDiscussedPhrase);
     const announcedPhrase = findAnnouncedLabel(topicStatements, termWeights);
     const labelPhrases =
       announcedPhrase && isUnused(announcedPhrase)

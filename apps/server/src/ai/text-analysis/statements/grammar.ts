@@ -74,7 +74,10 @@ function opensMainClause(words: Word[], index: number): boolean {
   const previousWord = words[index - 1];
   const remainingWords = words.slice(index);
   if (endsWithPause(previousWord) || previousWord?.normal === 'then') {
-    return opensClause(remainingWords) || isImperative(remainingWords);
+    // The tagger takes the verb of "If it hurts, call 911" for a noun.
+    const isMistaggedCommand =
+      hasTag(words[index], 'NOUN') && hasTag(words[index + 1], 'NUM', 'PROPN');
+    return opensClause(remainingWords) || isImperative(remainingWords) || isMistaggedCommand;
   }
   const isPronoun =
     isSubjectPronoun(words[index]) || /^(?:you|it)$/.test(words[index]?.normal ?? '');
@@ -152,7 +155,7 @@ function isStrayWord(word: Word, index: number, words: Word[]): boolean {
   return (
     isStrayLetter ||
     /^(?:yeah|yep)$/.test(word.normal) ||
-    (/^ok(?:ay)?$/.test(word.normal) && isNoun(words[index - 1]))
+    (/^(?:ok|okay|sure)$/.test(word.normal) && isNoun(words[index - 1]))
   );
 }
 

@@ -29,8 +29,9 @@ const MAX_FALLBACK_POINT_COUNT = 3;
 const MAX_FALLBACK_POINT_LENGTH = 400;
 
 /** Returns the fullest statements as they are, for a recording with no sentence that stands alone. */
-function selectFallbackPoints({ statements }: TranscriptAnalysis): LineReference[] {
+function selectFallbackPoints({ statements, revisions }: TranscriptAnalysis): LineReference[] {
   const rankedStatements = statements
+    .filter((statement) => !revisions.has(statement))
     .map((statement) => ({ statement, termCount: listTerms(statement.words).length }))
     .sort((left, right) => right.termCount - left.termCount)
     .filter(

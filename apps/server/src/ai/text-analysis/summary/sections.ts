@@ -24,7 +24,7 @@ const NOTES_PER_TOPIC = 3;
 /** Nearly every sentence of a short recording matters. */
 const NOTES_PER_SHORT_TOPIC = 5;
 const IDEAS_PER_THEME = 6;
-const MIN_QUESTION_RATE = 0.9;
+const MIN_QUESTION_RATE = 0.55;
 const QUOTE_COUNT = 3;
 const MIN_QUOTE_WORD_COUNT = 6;
 const MAX_QUOTE_WORD_COUNT = 24;
