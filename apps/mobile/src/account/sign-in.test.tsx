@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createSignedInPhone, enterText, pressControl, renderApp } from '@/test/render-app';
 import { addTestRecording } from '@/test/test-library';

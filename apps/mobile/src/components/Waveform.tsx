@@ -9,7 +9,7 @@ import { WaveformBars } from './WaveformBars';
 import { WaveformMarkers } from './WaveformMarkers';
 
 const VERTICAL_PADDING = 8;
-const UNPLAYED_RANGE_OPACITY = 0.4;
+const UNPLAYED_RANGE_OPACITY = 0.45;
 
 interface WaveformProps {
   /** Amplitudes from 0 to 100, resampled to the available width. */

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { openAskForRecording } from '@/ask/open-ask';
+import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { PillRow } from '@/components/PillRow';
 import { SuggestedTitle } from '@/outline/SuggestedTitle';
@@ -33,8 +35,8 @@ export function DetailHeader({
     <>
       <View style={styles.header}>
         <SuggestedTitle recording={recording} />
-        <View style={styles.waveformRow}>
-          <View style={styles.waveform}>
+        <View style={styles.row}>
+          <View style={styles.fill}>
             <PlaybackWaveform
               recording={recording}
               colorRanges={colorRanges}
@@ -44,23 +46,35 @@ export function DetailHeader({
           {isCompact && <ChapterButton iconOnly recording={recording} />}
         </View>
       </View>
-      <PillRow role="tablist">
-        {DETAIL_TABS.map((tab) => (
-          <Pill
-            key={tab}
-            role="tab"
-            title={TAB_TITLES[tab]}
-            selected={tab === selectedTab}
-            onPress={() => onSelectTab(tab)}
+      <View style={[styles.row, styles.tabRow]}>
+        <View style={styles.fill}>
+          <PillRow role="tablist">
+            {DETAIL_TABS.map((tab) => (
+              <Pill
+                key={tab}
+                role="tab"
+                title={TAB_TITLES[tab]}
+                selected={tab === selectedTab}
+                onPress={() => onSelectTab(tab)}
+              />
+            ))}
+          </PillRow>
+        </View>
+        {!isCompact && recording.transcriptStatus === 'done' && (
+          <IconButton
+            icon="ask"
+            accessibilityLabel={`Ask about ${recording.title}`}
+            onPress={() => openAskForRecording(recording.id)}
           />
-        ))}
-      </PillRow>
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
-  waveformRow: { flexDirection: 'row', alignItems: 'flex-start' },
-  waveform: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  fill: { flex: 1 },
+  tabRow: { paddingRight: 4 },
 });

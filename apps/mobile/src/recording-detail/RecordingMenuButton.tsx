@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { openAskForRecording } from '@/ask/open-ask';
 import { showActionSheet } from '@/components/action-sheet-store';
 import { HeaderButton } from '@/components/HeaderButton';
 import { navigateBack } from '@/components/navigate-back';
@@ -18,7 +17,7 @@ export function RecordingMenuButton({ recording }: { recording: Recording }) {
           title: 'Ask about this recording',
           icon: 'ask',
           disabled: recording.transcriptStatus !== 'done',
-          onPress: () => router.push({ pathname: '/ask', params: { recordingId: recording.id } }),
+          onPress: () => openAskForRecording(recording.id),
         },
         fileActions.export,
         fileActions.copy,

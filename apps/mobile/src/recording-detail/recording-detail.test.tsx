@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Dimensions, Image } from 'react-native';
 
 import { addActionItem } from '@/action-items/action-item-rows';
 import type { NewRecording } from '@/storage/recording-rows';
+import { registerCleanup } from '@/test/cleanups';
 import { createSignedInPhone, enterText, pressControl, renderApp } from '@/test/render-app';
 import { addTestRecording } from '@/test/test-library';
 import type { TestServices } from '@/test/test-services';
@@ -284,6 +285,20 @@ describe('Ask', () => {
     await pressControl('Close');
 
     expect(await screen.findByRole('tab', { name: 'Transcript' })).toBeOnTheScreen();
+  });
+
+  test('opens for one recording from the button beside its tabs', async () => {
+    const { services, recording } = await createPhoneWithTranscript();
+    const initialWindow = Dimensions.get('window');
+    Dimensions.set({ window: { ...initialWindow, fontScale: 1 } });
+    registerCleanup(() => Dimensions.set({ window: initialWindow }));
+    renderApp(services, `/recording/${recording.id}`);
+
+    await pressControl('Ask about Launch');
+
+    expect(
+      await screen.findByRole('tab', { name: 'This recording', selected: true }),
+    ).toBeOnTheScreen();
   });
 
   test('says when the recordings hold no answer', async () => {
