@@ -11,7 +11,7 @@ import type { SourceSegment } from '@earmark/contract/segments';
 import { getRarity, sumKeywordWeights } from './keyword-weights';
 
 /** A passage with less of the question's keyword weight than this is about something else. */
-const MIN_DISCUSSION_COVERAGE = 0.38;
+const MIN_DISCUSSION_COVERAGE = 0.36;
 const MIN_FACT_COVERAGE = 0.58;
 /** A question that names one of a recording's speakers is more likely to be about that recording. */
 const MIN_COVERAGE_WITH_SPEAKER = 0.1;
