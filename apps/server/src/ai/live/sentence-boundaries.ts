@@ -1,5 +1,6 @@
 import { getDurationMs, getEnclosingRange } from '../audio/time-range';
 import {
+  capitalizeText,
   getTrailingPunctuation,
   isSentenceEnd,
   splitWordsByDuration,
@@ -63,7 +64,7 @@ export function countWordsBeforeForcedBreak(words: Word[]): number {
 /** Starts a line with a capital and ends it with a mark. Translation is much worse without them. */
 export function punctuateLine(words: Word[]): Word[] {
   return words.map((word, index) => {
-    const text = index === 0 ? word.text.charAt(0).toUpperCase() + word.text.slice(1) : word.text;
+    const text = index === 0 ? capitalizeText(word.text) : word.text;
     const needsFullStop = index === words.length - 1 && getTrailingPunctuation(text) === '';
     return { ...word, text: needsFullStop ? `${text}.` : text };
   });
