@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { SourceTranscript } from '@earmark/contract/segments';
+import { startTestServer, type TestServer } from '@earmark/server/test/test-server';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { moveToRecycleBin } from '@/files/recycle-bin';
@@ -12,7 +13,6 @@ import { saveVocabularyTerm } from '@/vocabulary/vocabulary-rows';
 import { addVoiceprint, deleteVoiceprint, listVoiceprints } from '@/voiceprints/voiceprint-library';
 import { requestVoiceprintSync, VOICEPRINT_SYNC_SUBJECT_ID } from '@/voiceprints/voiceprint-sync';
 
-import { type ServerProcess, startServerProcess } from '../server/server-process';
 import { signIn } from '../server/sign-in';
 import { STAND_IN_LINES } from '../server/stand-in-speech';
 import { type HeadlessApp, startHeadlessApp } from './headless-app';
@@ -24,7 +24,7 @@ const LARGE_SIZE_BYTES = 8_000_000;
 const WAIT_OPTIONS = { timeout: 20_000, interval: 10 };
 const { signal } = new AbortController();
 
-let server: ServerProcess;
+let server: TestServer;
 let audioDirectory: string;
 
 function getAudioPath(name: 'small' | 'large' | 'invalid'): string {
@@ -35,7 +35,7 @@ beforeAll(async () => {
   audioDirectory = await mkdtemp(join(tmpdir(), 'earmark-audio-'));
   await writeNoiseFile(getAudioPath('small'), SMALL_SIZE_BYTES);
   await writeNoiseFile(getAudioPath('large'), LARGE_SIZE_BYTES);
-  server = await startServerProcess();
+  server = await startTestServer();
 });
 
 afterAll(async () => {

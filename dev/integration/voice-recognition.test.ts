@@ -1,5 +1,6 @@
 import { MAX_VOICEPRINT_SAMPLE_SEC } from '@earmark/contract/limits';
 import { SHOULD_SKIP_SHARED_DATA_TESTS } from '@earmark/server/test/shared-data';
+import { startTestServer, type TestServer } from '@earmark/server/test/test-server';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import type { TranscriptSegment } from '@/transcript/segment-rows';
@@ -9,11 +10,9 @@ import { addVoiceprint } from '@/voiceprints/voiceprint-library';
 
 import { loadConversations, loadSpeakerClips, type SpeakerTurn } from '../../bench/speech/corpus';
 import { SHARED_MODEL_DIRECTORY } from '../paths';
-import { type ServerProcess, startServerProcess } from '../server/server-process';
 import { signIn } from '../server/sign-in';
+import { createStandInLiveEngine } from '../server/stand-in-live-engine';
 import { type HeadlessApp, startHeadlessApp } from './headless-app';
-
-const MODEL_LOADING_TIMEOUT_MS = 180_000;
 
 /** Returns a telephone call, and the longest usable clip of its first speaker from another call. */
 function loadCallAndSample() {
@@ -46,13 +45,16 @@ function getLabelledShare(segments: TranscriptSegment[], turns: SpeakerTurn[], n
 }
 
 describe.skipIf(SHOULD_SKIP_SHARED_DATA_TESTS)('with real voices and models', () => {
-  let server: ServerProcess;
+  let server: TestServer;
   let app: HeadlessApp;
 
   beforeAll(async () => {
-    server = await startServerProcess({ modelDirectory: SHARED_MODEL_DIRECTORY });
+    server = await startTestServer({
+      modelDirectory: SHARED_MODEL_DIRECTORY,
+      engines: { live: createStandInLiveEngine() },
+    });
     return () => server.close();
-  }, MODEL_LOADING_TIMEOUT_MS);
+  });
 
   beforeEach(async () => {
     app = await startHeadlessApp(server.url, (await signIn(server.url)).token);

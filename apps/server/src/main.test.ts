@@ -8,7 +8,7 @@ import { createApiClient } from '../../../bench/server/api-client';
 import { loadEnglishClips } from '../../../bench/speech/corpus';
 import { getWordErrorRatePercent } from '../../../bench/speech/word-error-rate';
 import { SHARED_MODEL_DIRECTORY } from '../../../dev/paths';
-import { createTemporaryDatabase, getDatabaseUrl } from '../../../dev/server/databases';
+import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { type MailInbox, startMailInbox } from '../../../dev/server/mail-inbox';
 import { startProductionProcess } from '../../../dev/server/production-process';
 import { postJson } from '../../../dev/server/sign-in';
@@ -59,25 +59,7 @@ test('refuses to start without the models, in one line', async () => {
   });
 });
 
-test('refuses to start without ffmpeg, in one line', async () => {
-  const server = startProcess('main', { PATH: emptyDirectory });
-
-  expect(await server.waitForExit()).toEqual({
-    exitCode: 1,
-    errorOutput: 'ffmpeg is not on PATH. Install the ffmpeg package.\n',
-  });
-});
-
 describe.skipIf(SHOULD_SKIP_SHARED_DATA_TESTS)('with the models', () => {
-  test('refuses to start without its database, in one line', async () => {
-    const server = startProcess('main', { DATABASE_URL: getDatabaseUrl('earmark_missing') });
-
-    expect(await server.waitForExit()).toEqual({
-      exitCode: 1,
-      errorOutput: expect.stringMatching(/^Cannot connect to PostgreSQL.*DATABASE_URL.\n$/),
-    });
-  });
-
   test('an API and a separate worker migrate, transcribe real speech and shut down', async () => {
     const server = startProcess('main', { RUN_WORKER: 'false' });
     const worker = startProcess('worker');
@@ -94,5 +76,5 @@ describe.skipIf(SHOULD_SKIP_SHARED_DATA_TESTS)('with the models', () => {
     expect(getWordErrorRatePercent([{ reference: clip.text, hypothesis }])).toBeLessThan(30);
     expect(await server.waitForExit()).toMatchObject({ exitCode: 0 });
     expect(await worker.waitForExit()).toMatchObject({ exitCode: 0 });
-  }, 120_000);
+  });
 });

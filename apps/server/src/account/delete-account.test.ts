@@ -1,6 +1,5 @@
 import { readdir } from 'node:fs/promises';
 
-import { sql } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { createUniqueEmail } from '../../../../dev/server/sign-in';
@@ -18,6 +17,7 @@ import {
 import { dumpDatabase } from '../test/dump-database';
 import { expectApiError } from '../test/expect-error';
 import { startTestServer, type TestServer } from '../test/test-server';
+import { createTestTrigger } from '../test/test-trigger';
 
 const speech = createControlledSpeechEngine();
 let testServer: TestServer;
@@ -105,10 +105,12 @@ test('does not accept an old token for a new account with the same address', asy
 
 test('answers account_deleted to a request that was under way', async () => {
   const account = await testServer.signIn();
-  // Deletes the account while the code is being mailed, after the request has checked the user.
-  await testServer.database.execute(sql`
-    create function delete_users() returns trigger language plpgsql as 'begin delete from users; return null; end';
-    create trigger deletion after insert on rate_limit_counters execute function delete_users()`);
+  // The request counts its rate limits after it has checked the user, and then stores the code.
+  await createTestTrigger(
+    testServer.database,
+    'after insert on rate_limit_counters',
+    'delete from users',
+  );
 
   const response = await account.request('POST', '/me/email/code', { email: createUniqueEmail() });
 

@@ -12,6 +12,7 @@ import {
   TRANSCRIPTION_RESULT,
 } from '../test/controlled-speech-engine';
 import { startTestServer, type TestAccount, type TestServer } from '../test/test-server';
+import { createTestTrigger } from '../test/test-trigger';
 import { startTestWorker } from '../test/test-worker';
 import { acquireLease, finishJob } from './leases';
 import { MAX_ATTEMPT_COUNT } from './run-job';
@@ -109,7 +110,7 @@ test('restarts the job of a killed worker within 30 s, although its queue is bus
   (await speech.takeCall()).resolve(TRANSCRIPTION_RESULT);
 
   expect(await waitForJobStatus(account, jobId, 'done')).toMatchObject(TRANSCRIPTION_RESULT);
-}, 180_000);
+});
 
 test('runs a job whose queue entry a live worker locked but never received', async () => {
   const { database } = testServer;
@@ -128,10 +129,11 @@ test('runs a job whose queue entry a live worker locked but never received', asy
 });
 
 test('keeps serving a queue after it failed to complete an entry', async () => {
-  await testServer.database.execute(sql`
-    create function simulate_outage() returns trigger language plpgsql as 'begin raise sqlstate ''57P01''; end';
-    create trigger outage before delete on graphile_worker._private_jobs
-      for each row execute function simulate_outage()`);
+  await createTestTrigger(
+    testServer.database,
+    'after delete on graphile_worker._private_jobs',
+    'raise admin_shutdown',
+  );
   const logLines = startLoggingWorker();
   await submitJob(account);
   (await speech.takeCall()).resolve(TRANSCRIPTION_RESULT);

@@ -183,6 +183,7 @@ describe('the close reason', () => {
   test('names an idle socket', async () => {
     const { connectClient } = await startLiveServer();
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => void vi.useRealTimers());
     const client = await connectClient();
 
     vi.advanceTimersByTime(IDLE_TIMEOUT_MS);

@@ -7,7 +7,6 @@ import { basename } from 'node:path';
 import { MAX_UPLOAD_SIZE_BYTES } from '@earmark/contract/limits';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
-import { probeAudioFile } from '../ai/audio/probe-audio-file';
 import {
   createTusClient,
   createWavFile,
@@ -16,9 +15,8 @@ import {
 } from '../test/audio-requests';
 import { expectApiError } from '../test/expect-error';
 import { startTestServer, type TestAccount, type TestServer } from '../test/test-server';
+import { createTestTrigger } from '../test/test-trigger';
 import { getUploadPath } from './upload-files';
-
-vi.mock('../ai/audio/probe-audio-file', { spy: true });
 
 let testServer: TestServer;
 let account: TestAccount;
@@ -196,10 +194,11 @@ test('treats an optional field that is null as absent', async () => {
 
 test('answers 404 for an upload that is deleted while it is probed', async () => {
   const uploadId = await tusClient.uploadFile();
-  vi.mocked(probeAudioFile).mockImplementationOnce(async () => {
-    await account.request('DELETE', `/uploads/${uploadId}`);
-    return { durationSec: 1 };
-  });
+  await createTestTrigger(
+    testServer.database,
+    'after update on uploads',
+    `delete from uploads where id = '${uploadId}'`,
+  );
 
   expectApiError(await postUploadedTranscript(uploadId), 404, 'not_found');
 });
