@@ -5,7 +5,8 @@ import { expect, test } from 'vitest';
 
 import { SHOULD_SKIP_SHARED_DATA_TESTS } from '../apps/server/src/test/shared-data';
 import { CORPUS_DIRECTORY } from '../dev/paths';
-import { openPreview, pressButton, signIn } from './browser';
+import { openSignedInPreview } from './browser';
+import { pressButton } from './preview-page';
 
 const MIN_RECOGNISED_WORD_FRACTION = 0.6;
 
@@ -25,8 +26,7 @@ test.skipIf(SHOULD_SKIP_SHARED_DATA_TESTS)(
   'speech recorded after sign-in becomes a transcript that survives a reload',
   async () => {
     const clip = findSpokenClip();
-    const page = await openPreview(join(CORPUS_DIRECTORY, 'asr', clip.audio));
-    await signIn(page);
+    const page = await openSignedInPreview(join(CORPUS_DIRECTORY, 'asr', clip.audio));
 
     await pressButton(page, 'Record');
     await page.getByRole('button', { name: 'Pause recording', disabled: false }).waitFor();
