@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode, useMemo, useState } from 'react';
+import { Fragment, type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -29,6 +29,10 @@ export function MindMapCanvas({ nodes, size, toolbarActions, onPlayFrom }: MindM
   const bounds = getBounds(layouts);
   const viewport = { width: size.width, height: size.height - TOUCH_TARGET_SIZE };
   const { gesture, contentStyle, fitArea } = usePanAndZoom(bounds, viewport, fontScale);
+
+  // The viewport changes when a notice above the map appears or disappears.
+  const fitWholeMap = useEffectEvent(() => fitArea(bounds));
+  useEffect(() => fitWholeMap(), [viewport.height]);
 
   /** Applies `nextIds`, and brings the node `focusId` and its children, or else the whole map, into view. */
   function changeExpansion(nextIds: string[], focusId: string | null) {

@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: TOUCH_TARGET_SIZE,
