@@ -10,7 +10,7 @@ import type { CallOutcome, SpeechParentFunctions, SpeechProcessFunctions } from 
 const MAX_CORE_COUNT = 6;
 /** Recognition occupies one libuv pool thread per core; these keep file I/O from waiting for it. */
 const FILE_IO_THREAD_COUNT = 2;
-/** Leaves API requests and live transcription three times this process's share of a busy core. */
+/** Leaves API requests and live transcription nine times this process's share of a busy core. */
 const NICE_INCREMENT = 10;
 
 interface SpeechEngineOptions {
