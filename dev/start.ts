@@ -1,10 +1,10 @@
+import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { readLanguageModelConfiguration } from '@earmark/server/configuration';
+import { ConfigurationError, readLanguageModelConfiguration } from '@earmark/server/configuration';
 import { runEntryPoint } from '@earmark/server/lifecycle/run-entry-point';
 import closeWithGrace from 'close-with-grace';
 import getPort, { portNumbers } from 'get-port';
-import { lanNetwork } from 'lan-network';
 
 import { startMetro } from './metro';
 import { assertServerPrerequisites } from './prerequisites';
@@ -22,12 +22,24 @@ function findFreePort(preferredPort: number): Promise<number> {
   return getPort({ host: LOOPBACK_HOST, port: portNumbers(preferredPort, preferredPort + 50) });
 }
 
+/** Expo reads the same variable for Metro's address. */
+function getLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  const address = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lanInterface?.address;
+  if (!address) {
+    throw new ConfigurationError("--lan found no IPv4 address. Connect to the phone's network.");
+  }
+  return address;
+}
+
 await runEntryPoint(async () => {
   const { lan: isReachableOnLan = false } = parseArgs({
     options: { lan: { type: 'boolean' } },
   }).values;
   const listenHost = isReachableOnLan ? '0.0.0.0' : LOOPBACK_HOST;
-  const publicHost = isReachableOnLan ? (await lanNetwork()).address : LOOPBACK_HOST;
+  const publicHost = isReachableOnLan ? getLanAddress() : LOOPBACK_HOST;
   await assertServerPrerequisites();
 
   const server = await startDevelopmentServer({
