@@ -9,7 +9,7 @@ const NETWORK_SYSTEM_CALLS: unknown[] = ['connect', 'getaddrinfo'];
 const NETWORK_ERROR_CODES: unknown[] = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
 /** node-postgres reports these connection failures without a code. */
 const CONNECTION_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
+  /^(SASL:|Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
 
 function getDriverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
