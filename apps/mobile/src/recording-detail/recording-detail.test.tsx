@@ -1,37 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions, Image } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 
 import { addActionItem } from '@/action-items/action-item-rows';
-import type { NewRecording } from '@/storage/recording-rows';
-import { registerCleanup } from '@/test/cleanups';
+import {
+  createPhoneWithTranscript,
+  editBudgetSegment,
+  expectPlayerPosition,
+  openSummary,
+  TEXTS,
+} from '@/recording-detail/test/detail-flows';
 import { createSignedInPhone, enterText, pressControl, renderApp } from '@/test/render-app';
 import { addTestRecording } from '@/test/test-library';
-import type { TestServices } from '@/test/test-services';
-import { addTestTranscript } from '@/test/test-transcript';
-
-const TEXTS = [
-  'Welcome to the launch review.',
-  'The budget is 40,000 dollars.',
-  'We decided to ship in March.',
-  'I will send the schedule.',
-];
-
-async function createPhoneWithTranscript(
-  texts = TEXTS,
-  overrides: Partial<NewRecording> = { title: 'Launch' },
-) {
-  const phone = await createSignedInPhone();
-  return { ...phone, recording: await addTestTranscript(phone.library, texts, overrides) };
-}
-
-async function openSummary(texts = TEXTS) {
-  const phone = await createPhoneWithTranscript(texts);
-  renderApp(phone.services, `/recording/${phone.recording.id}?tab=summary`);
-  await pressControl('Summarise');
-  await pressControl('General');
-  await screen.findByText('General summary');
-  return phone;
-}
 
 async function openMindMap() {
   const phone = await createPhoneWithTranscript();
@@ -41,24 +20,6 @@ async function openMindMap() {
     nativeEvent: { layout: { width: 393, height: 500 } },
   });
   return phone;
-}
-
-async function editBudgetSegment(text: string) {
-  await pressControl('Transcript', 'tab');
-  await pressControl('Edit transcript');
-  await pressControl(/The budget is/);
-  await enterText('Text', text);
-  await pressControl('Save');
-  await screen.findByText(text);
-}
-
-async function askQuestion(question: string) {
-  await enterText('Question', question);
-  await pressControl('Send question');
-}
-
-function expectPlayerPosition({ audioPlayer }: TestServices, positionMs: number) {
-  return waitFor(() => expect(audioPlayer.getState().positionMs).toBe(positionMs));
 }
 
 describe('summary', () => {
@@ -230,96 +191,6 @@ describe('mind map', () => {
     await pressControl('Mind map', 'tab');
 
     expect(await screen.findByText(/Out of date/)).toBeOnTheScreen();
-  });
-});
-
-describe('search', () => {
-  test('acceptance check 8: a result opens the match, and deleted recordings are not listed', async () => {
-    const { services, library } = await createPhoneWithTranscript();
-    await addTestTranscript(library, ['Another budget.'], {
-      title: 'Binned',
-      deletedAt: new Date(),
-    });
-    renderApp(services);
-
-    await enterText(/^Search/, 'BUDGET');
-    expect(await screen.findByTestId('highlight')).toHaveTextContent('budget');
-    expect(screen.queryByText('Binned')).toBeNull();
-    await pressControl(/40,000 dollars/);
-
-    await expectPlayerPosition(services, 10_000);
-    expect(
-      await screen.findByRole('button', { name: /The budget is/, selected: true }),
-    ).toBeOnTheScreen();
-  });
-
-  test('opens a summary match on the Summary tab', async () => {
-    await openSummary();
-    await pressControl('Done');
-
-    await enterText(/^Search/, 'march');
-    await pressControl(/Summary · 0:20/);
-
-    expect(await screen.findByRole('tab', { name: 'Summary', selected: true })).toBeOnTheScreen();
-  });
-});
-
-describe('Ask', () => {
-  test("acceptance check 9: an answer's reference seeks to its time", async () => {
-    const { services } = await createPhoneWithTranscript();
-    renderApp(services, '/ask');
-
-    await askQuestion('What is the budget?');
-    await pressControl(/^Reference 1: Launch/);
-
-    await expectPlayerPosition(services, 10_000);
-  });
-
-  test('opens over Recording detail as a sheet that closes back to it', async () => {
-    const { services, recording } = await createPhoneWithTranscript();
-    renderApp(services, `/recording/${recording.id}`);
-    await pressControl('Recording options');
-    await pressControl('Ask about this recording');
-    await screen.findByRole('tab', { name: 'This recording', selected: true });
-
-    await pressControl('Close');
-
-    expect(await screen.findByRole('tab', { name: 'Transcript' })).toBeOnTheScreen();
-  });
-
-  test('opens for one recording from the button beside its tabs', async () => {
-    const { services, recording } = await createPhoneWithTranscript();
-    const initialWindow = Dimensions.get('window');
-    Dimensions.set({ window: { ...initialWindow, fontScale: 1 } });
-    registerCleanup(() => Dimensions.set({ window: initialWindow }));
-    renderApp(services, `/recording/${recording.id}`);
-
-    await pressControl('Ask about Launch');
-
-    expect(
-      await screen.findByRole('tab', { name: 'This recording', selected: true }),
-    ).toBeOnTheScreen();
-  });
-
-  test('says when the recordings hold no answer', async () => {
-    const { services } = await createPhoneWithTranscript();
-    renderApp(services, '/ask');
-
-    await askQuestion('Where do penguins live?');
-
-    expect(await screen.findByText('Not found in your recordings')).toBeOnTheScreen();
-  });
-
-  test('keeps answers across a restart', async () => {
-    const { services } = await createPhoneWithTranscript();
-    const { unmount } = renderApp(services, '/ask');
-    await askQuestion('What is the budget?');
-    await screen.findByRole('button', { name: /^Reference 1/ });
-    unmount();
-
-    renderApp(services, '/ask');
-
-    expect(await screen.findByRole('button', { name: /^Reference 1/ })).toBeOnTheScreen();
   });
 });
 
