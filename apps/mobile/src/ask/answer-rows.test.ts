@@ -12,17 +12,15 @@ async function createAnswerQuotingRecycleBin() {
     .insert(answers)
     .values({ question: 'When?', text: 'In March. [1]', createdAt: new Date() })
     .returning();
-  await database
-    .insert(answerReferences)
-    .values({
-      answerId: answer.id,
-      number: 1,
-      recordingId,
-      segmentId: 'segment',
-      startMs: 0,
-      speakerLabel: 'Ana',
-      quote: 'In March.',
-    });
+  await database.insert(answerReferences).values({
+    answerId: answer.id,
+    number: 1,
+    recordingId,
+    segmentId: 'segment',
+    startMs: 0,
+    speakerLabel: 'Ana',
+    quote: 'In March.',
+  });
   await moveToRecycleBin(database, [recordingId], new Date());
   return { library, recordingId };
 }
