@@ -61,7 +61,11 @@ function getSearchTerms({
   const cues = needsCues
     ? INTENT_CUES[intent].map((prefix) => ({ prefix, importance: CUE_IMPORTANCE }))
     : [];
-  return [...sortedKeywords, ...synonyms, ...cues].slice(0, MAX_SEARCH_TERM_COUNT);
+  return [...sortedKeywords, ...synonyms, ...cues]
+    .filter(
+      (term, index, terms) => terms.findIndex(({ prefix }) => prefix === term.prefix) === index,
+    )
+    .slice(0, MAX_SEARCH_TERM_COUNT);
 }
 
 /** Ranks for a question without a subject: by the intent's cues, then by amount of content. */
