@@ -31,7 +31,6 @@ function createProject(platform) {
   return {
     ...preset,
     displayName: platform,
-    rootDir: __dirname,
     roots: ['<rootDir>/src', '<rootDir>/../../dev/mobile'],
     testMatch: ['**/*.test.ts?(x)'],
     testEnvironment: '<rootDir>/src/test/jest-environment.js',

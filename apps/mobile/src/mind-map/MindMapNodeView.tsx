@@ -38,8 +38,7 @@ export function MindMapNodeView({ layout, isExpanded, onPress, onToggle }: MindM
     <View style={[styles.node, { left, top, width, height }]}>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Rect
-          x={1}
-          y={1}
+          transform="translate(1 1)"
           width={width - 2}
           height={height - 2}
           rx={12}
