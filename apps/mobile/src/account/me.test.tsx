@@ -67,8 +67,9 @@ test('applies the dark appearance', async () => {
 
 test('turns on automatic transcription, which is off by default', async () => {
   const { session } = await openMeTab();
+  expect(getAccountSettings(session.user.id).transcribesAutomatically).toBe(false);
 
-  fireEvent(screen.getByRole('switch', { checked: false }), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Transcribe automatically'), 'valueChange', true);
 
   expect(getAccountSettings(session.user.id).transcribesAutomatically).toBe(true);
 });
