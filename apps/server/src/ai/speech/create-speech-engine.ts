@@ -12,6 +12,8 @@ const MAX_CORE_COUNT = 6;
 const FILE_IO_THREAD_COUNT = 2;
 /** Leaves API requests and live transcription nine times this process's share of a busy core. */
 const NICE_INCREMENT = 10;
+/** glibc returns freed blocks of this size to the system. By default it retains up to 32 MiB each. */
+const MMAP_THRESHOLD_BYTES = 1024 ** 2;
 
 interface SpeechEngineOptions {
   modelDirectory: string;
@@ -38,7 +40,10 @@ export async function createSpeechEngine({
   const speechProcess = createRpcProcess<SpeechProcessFunctions>({
     entryUrl: new URL('./speech-process.ts', import.meta.url),
     processArguments: [modelDirectory, String(coreCount)],
-    environment: { UV_THREADPOOL_SIZE: String(coreCount + FILE_IO_THREAD_COUNT) },
+    environment: {
+      UV_THREADPOOL_SIZE: String(coreCount + FILE_IO_THREAD_COUNT),
+      MALLOC_MMAP_THRESHOLD_: String(MMAP_THRESHOLD_BYTES),
+    },
     niceIncrement: NICE_INCREMENT,
     parentFunctions,
   });

@@ -33,7 +33,7 @@ export interface RpcProcess<ChildFunctions extends object> {
 
 function startChild<ChildFunctions extends object>(options: RpcProcessOptions) {
   const child = fork(options.entryUrl, options.processArguments, {
-    execArgv: ['--import', TYPESCRIPT_LOADER_URL],
+    execArgv: ['--expose-gc', '--import', TYPESCRIPT_LOADER_URL],
     env: { ...process.env, ...options.environment },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

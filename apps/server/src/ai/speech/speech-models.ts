@@ -3,8 +3,11 @@ import { Piscina } from 'piscina';
 
 import { getSpeakerModelPath, getVoiceActivityModelPath } from '../models/model-paths';
 import { loadRecognizers } from './recognizer';
+import { createStreamCollector } from './stream-collector';
 import { createVoiceDetector, type VoiceDetector } from './voice-detector';
 import type { Word } from './word';
+
+const RECOGNITIONS_PER_COLLECTION = 20;
 
 /** Samples are read only once a core is free, so queued work holds no audio in memory. */
 type ReadSamples = () => Promise<Float32Array>;
@@ -38,6 +41,7 @@ export async function loadSpeechModels(
   });
   const getRecognizer = await loadRecognizers(modelDirectory);
   const limitToCores = pLimit(coreCount);
+  const countUsedStream = createStreamCollector(RECOGNITIONS_PER_COLLECTION);
 
   return {
     createSession(signal) {
@@ -57,7 +61,7 @@ export async function loadSpeechModels(
             limitToCores(async () =>
               getRecognizer(language).recognizeWords(await readUnlessAborted(readSamples)),
             ),
-          );
+          ).finally(countUsedStream);
         },
         computeEmbedding: (readSamples) =>
           limitEmbedding(async () => embeddingPool.run(await readUnlessAborted(readSamples))),
